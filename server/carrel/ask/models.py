@@ -1,0 +1,32 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from carrel.accounts.models import UserRecord
+
+
+class Preset(StrEnum):
+    DRAFT_EMAIL = "draftEmail"
+    CLIENT_UPDATE = "clientUpdate"
+    SUMMARY = "summary"
+    ACTION_PLAN = "actionPlan"
+
+
+class AskQuery(UserRecord):
+    __tablename__ = "ask_queries"
+    __table_args__ = (Index(None, "user_id", "version"),)
+
+    question: Mapped[str]
+    preset: Mapped[Preset | None]
+    context_id: Mapped[UUID | None]
+    previous_ask_id: Mapped[UUID | None]
+    answer: Mapped[str]
+    citations: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    credits_used: Mapped[int]
+    created_at: Mapped[datetime]
+    version: Mapped[int] = mapped_column(BigInteger)

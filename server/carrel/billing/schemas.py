@@ -1,0 +1,5 @@
+from carrel.schemas import ApiModel, CleanText
+
+
+class PurchaseRequest(ApiModel):
+    receipt: CleanText

@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class AuthorRole(StrEnum):
+    USER = "user"
+    ASSISTANT = "assistant"
+    PAGE = "page"
