@@ -1,0 +1,96 @@
+"""Recordings on disk, at DIRECTORY/USER_ID/NOTE_ID.EXTENSION."""
+
+import os
+import shutil
+from collections.abc import AsyncIterable, AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Annotated
+from uuid import UUID, uuid4
+
+import aiofiles
+import aiofiles.os
+from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
+
+from carrel.media.formats import AUDIO_FORMATS, AudioFormat
+from carrel.settings import AppSettings
+
+PRIVATE_DIRECTORY_MODE = 0o700
+
+
+@dataclass(frozen=True)
+class StoredAudio:
+    path: Path
+    format: AudioFormat
+
+
+@dataclass(frozen=True)
+class MediaStore:
+    directory: Path
+
+    def find(self, *, user_id: UUID, note_id: UUID) -> StoredAudio | None:
+        for audio_format in AUDIO_FORMATS:
+            path = self._get_path(user_id, note_id, audio_format)
+            if path.is_file():
+                return StoredAudio(path=path, format=audio_format)
+        return None
+
+    @asynccontextmanager
+    async def stage(
+        self, *, user_id: UUID, note_id: UUID, chunks: AsyncIterable[bytes]
+    ) -> AsyncIterator[Path]:
+        """Write chunks to a temporary file, which is deleted on exit unless it was published."""
+        staged_path = await run_in_threadpool(self._create_staged_path, user_id, note_id)
+        try:
+            async with aiofiles.open(staged_path, "wb") as file:
+                async for chunk in chunks:
+                    await file.write(chunk)
+                await file.flush()
+                await run_in_threadpool(os.fsync, file.fileno())
+            yield staged_path
+        finally:
+            with suppress(FileNotFoundError):
+                await aiofiles.os.remove(staged_path)
+
+    def publish(
+        self, staged_path: Path, *, user_id: UUID, note_id: UUID, audio_format: AudioFormat
+    ) -> None:
+        """Make a staged file the note's only recording, atomically."""
+        staged_path.replace(self._get_path(user_id, note_id, audio_format))
+        for other_format in AUDIO_FORMATS:
+            if other_format != audio_format:
+                self._get_path(user_id, note_id, other_format).unlink(missing_ok=True)
+
+    def write(
+        self, content: bytes, *, user_id: UUID, note_id: UUID, audio_format: AudioFormat
+    ) -> None:
+        """Store a recording that is already in memory."""
+        staged_path = self._create_staged_path(user_id, note_id)
+        staged_path.write_bytes(content)
+        self.publish(staged_path, user_id=user_id, note_id=note_id, audio_format=audio_format)
+
+    def delete(self, *, user_id: UUID, note_id: UUID) -> None:
+        """Delete the note's recording, and any staged file that a killed process left."""
+        for path in (self.directory / str(user_id)).glob(f"{note_id}.*"):
+            path.unlink(missing_ok=True)
+
+    def delete_user(self, *, user_id: UUID) -> None:
+        with suppress(FileNotFoundError):
+            shutil.rmtree(self.directory / str(user_id))
+
+    def _get_path(self, user_id: UUID, note_id: UUID, audio_format: AudioFormat) -> Path:
+        return self.directory / str(user_id) / f"{note_id}.{audio_format.extension}"
+
+    def _create_staged_path(self, user_id: UUID, note_id: UUID) -> Path:
+        user_directory = self.directory / str(user_id)
+        user_directory.mkdir(mode=PRIVATE_DIRECTORY_MODE, parents=True, exist_ok=True)
+        return user_directory / f"{note_id}.{uuid4().hex}.part"
+
+
+async def get_media_store(settings: AppSettings) -> MediaStore:
+    return MediaStore(settings.media_directory)
+
+
+AppMediaStore = Annotated[MediaStore, Depends(get_media_store)]
