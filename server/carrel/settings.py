@@ -15,6 +15,9 @@ class Settings(BaseSettings):
     redis_url: str = "redis://127.0.0.1:6379/0"
     media_directory: Path = Path("media")
     cors_origins: list[str] = []
+    llm_base_url: str | None = None
+    llm_model: str | None = None
+    llm_api_key: SecretStr | None = None
 
 
 async def get_settings(request: Request) -> Settings:

@@ -16,6 +16,7 @@ from carrel.auth.models import AuthScope
 from carrel.auth.tokens import issue_token
 from carrel.services import Services
 from carrel.settings import Settings
+from dev.server.language_model import QuotingLanguageModel
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 
@@ -49,8 +50,13 @@ def settings(database_url, tmp_path):
 
 
 @pytest.fixture
-def services():
-    return Services()
+def language_model():
+    return QuotingLanguageModel()
+
+
+@pytest.fixture
+def services(language_model):
+    return Services(language_model=language_model)
 
 
 @pytest.fixture
