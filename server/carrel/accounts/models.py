@@ -34,11 +34,26 @@ class User(Base):
     monthly_credits: Mapped[int]
     purchased_credits: Mapped[int] = mapped_column(default=0)
     credits_reset_at: Mapped[datetime]
+    # Credit periods end a whole number of months after this time.
+    credits_anchor_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    # The plan whose allowance the current credit period received.
+    credits_plan: Mapped[Plan] = mapped_column(default=Plan.FREE, server_default=Plan.FREE.value)
+
+    def get_plan(self, now: datetime) -> Plan:
+        is_pro = self.pro_expires_at is not None and self.pro_expires_at > now
+        return Plan.PRO if is_pro else Plan.FREE
 
     @property
     def plan(self) -> Plan:
-        is_pro = self.pro_expires_at is not None and self.pro_expires_at > datetime.now(UTC)
-        return Plan.PRO if is_pro else Plan.FREE
+        return self.get_plan(datetime.now(UTC))
+
+
+class DeletedUser(Base):
+    """A content-free tombstone. It tells the user's other devices to erase their copies."""
+
+    __tablename__ = "deleted_users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
 
 
 class UserRecord(Base):

@@ -10,7 +10,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from carrel.accounts.models import User
-from carrel.errors import UnauthorizedError
+from carrel.accounts.users import create_missing_user_error
 
 CHANGE_CHANNEL = "user_changes"
 
@@ -19,7 +19,7 @@ def lock_user(db_session: Session, *, user_id: UUID) -> User:
     """Lock the user row until the transaction ends, and return its current values."""
     user = db_session.get(User, user_id, with_for_update=True, populate_existing=True)
     if user is None:
-        raise UnauthorizedError(f"user_id={user_id} does not exist")
+        raise create_missing_user_error(db_session, user_id=user_id)
     return user
 
 
