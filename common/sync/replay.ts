@@ -1,0 +1,61 @@
+/**
+ * A local record is the server's record with the outbox's mutations replayed on it. The same
+ * functions apply a new write, so a pull can never hide an unsynced change.
+ */
+import type { Account, Context, Item, Mutation, Tab } from '../api/types';
+
+type TabInput = Extract<Mutation, { kind: 'addTabs' }>['tabs'][number];
+
+function appendTabs(tabs: Tab[], addedTabs: TabInput[]): Tab[] {
+  const tabsByUrl = new Map(tabs.map((tab) => [tab.url, tab]));
+  let position = tabs.at(-1)?.position ?? -1;
+  for (const tab of addedTabs) {
+    if (tabsByUrl.has(tab.url)) continue;
+    position += 1;
+    tabsByUrl.set(tab.url, { ...tab, position, faviconDataUrl: tab.faviconDataUrl ?? null });
+  }
+  return [...tabsByUrl.values()];
+}
+
+function applyItemMutation(item: Item, mutation: Mutation): Item {
+  const { updatedAt } = mutation;
+  switch (mutation.kind) {
+    case 'updateItem':
+      return Object.assign({ ...item, updatedAt }, mutation.changes);
+    case 'deleteItem':
+      return { ...item, updatedAt, deletedAt: updatedAt };
+    case 'restoreItem':
+      return { ...item, updatedAt, deletedAt: null };
+    case 'addTabs':
+      if (item.type !== 'session') return item;
+      return { ...item, updatedAt, tabs: appendTabs(item.tabs, mutation.tabs) };
+    case 'removeTab':
+      if (item.type !== 'session') return item;
+      return { ...item, updatedAt, tabs: item.tabs.filter((tab) => tab.url !== mutation.url) };
+    default:
+      return item;
+  }
+}
+
+/** Returns item after its mutations, or null if they purge it. */
+export function replayItemMutations(item: Item, mutations: Mutation[]): Item | null {
+  if (mutations.some((mutation) => mutation.kind === 'purgeItem')) return null;
+  return mutations.reduce(applyItemMutation, item);
+}
+
+export function replayContextMutations(context: Context, mutations: Mutation[]): Context {
+  return mutations.reduce((current, mutation) => {
+    const { updatedAt } = mutation;
+    if (mutation.kind === 'deleteContext') return { ...current, updatedAt, deletedAt: updatedAt };
+    if (mutation.kind !== 'updateContext') return current;
+    return Object.assign({ ...current, updatedAt }, mutation.changes);
+  }, context);
+}
+
+export function replayAccountMutations(account: Account, mutations: Mutation[]): Account {
+  return mutations.reduce(
+    (current, mutation) =>
+      mutation.kind === 'updateAccount' ? Object.assign({ ...current }, mutation.changes) : current,
+    account,
+  );
+}
