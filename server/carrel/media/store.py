@@ -1,4 +1,4 @@
-"""Recordings on disk, at DIRECTORY/USER_ID/NOTE_ID.EXTENSION."""
+"""Recordings on disk, at DIRECTORY/USER_ID/NOTE_ID.wav."""
 
 import os
 import shutil
@@ -14,32 +14,22 @@ import aiofiles.os
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 
-from carrel.media.formats import AUDIO_FORMATS, AudioFormat
 from carrel.settings import AppSettings
 
 PRIVATE_DIRECTORY_MODE = 0o700
 
 
 @dataclass(frozen=True)
-class StoredAudio:
-    path: Path
-    format: AudioFormat
-
-
-@dataclass(frozen=True)
 class MediaStore:
     directory: Path
 
-    def find(self, *, user_id: UUID, note_id: UUID) -> StoredAudio | None:
-        for audio_format in AUDIO_FORMATS:
-            path = self._get_path(user_id, note_id, audio_format)
-            if path.is_file():
-                return StoredAudio(path=path, format=audio_format)
-        return None
+    def find(self, *, user_id: UUID, note_id: UUID) -> Path | None:
+        path = self._get_path(user_id, note_id)
+        return path if path.is_file() else None
 
     @asynccontextmanager
     async def stage(
-        self, *, user_id: UUID, note_id: UUID, chunks: AsyncIterable[bytes]
+        self, chunks: AsyncIterable[bytes], *, user_id: UUID, note_id: UUID
     ) -> AsyncIterator[Path]:
         """Write chunks to a temporary file, which is deleted on exit unless it was published."""
         staged_path = await run_in_threadpool(self._create_staged_path, user_id, note_id)
@@ -54,22 +44,15 @@ class MediaStore:
             with suppress(FileNotFoundError):
                 await aiofiles.os.remove(staged_path)
 
-    def publish(
-        self, staged_path: Path, *, user_id: UUID, note_id: UUID, audio_format: AudioFormat
-    ) -> None:
-        """Make a staged file the note's only recording, atomically."""
-        staged_path.replace(self._get_path(user_id, note_id, audio_format))
-        for other_format in AUDIO_FORMATS:
-            if other_format != audio_format:
-                self._get_path(user_id, note_id, other_format).unlink(missing_ok=True)
+    def publish(self, staged_path: Path, *, user_id: UUID, note_id: UUID) -> None:
+        """Make a staged file the note's recording, atomically."""
+        staged_path.replace(self._get_path(user_id, note_id))
 
-    def write(
-        self, content: bytes, *, user_id: UUID, note_id: UUID, audio_format: AudioFormat
-    ) -> None:
+    def write(self, content: bytes, *, user_id: UUID, note_id: UUID) -> None:
         """Store a recording that is already in memory."""
         staged_path = self._create_staged_path(user_id, note_id)
         staged_path.write_bytes(content)
-        self.publish(staged_path, user_id=user_id, note_id=note_id, audio_format=audio_format)
+        self.publish(staged_path, user_id=user_id, note_id=note_id)
 
     def delete(self, *, user_id: UUID, note_id: UUID) -> None:
         """Delete the note's recording, and any staged file that a killed process left."""
@@ -80,8 +63,8 @@ class MediaStore:
         with suppress(FileNotFoundError):
             shutil.rmtree(self.directory / str(user_id))
 
-    def _get_path(self, user_id: UUID, note_id: UUID, audio_format: AudioFormat) -> Path:
-        return self.directory / str(user_id) / f"{note_id}.{audio_format.extension}"
+    def _get_path(self, user_id: UUID, note_id: UUID) -> Path:
+        return self.directory / str(user_id) / f"{note_id}.wav"
 
     def _create_staged_path(self, user_id: UUID, note_id: UUID) -> Path:
         user_directory = self.directory / str(user_id)
