@@ -1,0 +1,3 @@
+interface ImportMetaEnv {
+  readonly WXT_API_URL: string;
+}

@@ -1,0 +1,77 @@
+import type {
+  Account,
+  Bookmark,
+  Chat,
+  ChatSite,
+  Context,
+  TabSession,
+} from '../../common/api/types';
+import {
+  openDatabase,
+  readState,
+  type AccountState,
+  type CaptureRecord,
+  type Database,
+  type QueuedEntry,
+} from './database';
+import { readDeviceState } from './deviceState';
+
+/** Everything that the extension's pages show. It never holds the token. */
+export interface Library extends Omit<AccountState, 'account'> {
+  account: Account;
+  isRevoked: boolean;
+  disabledSites: ChatSite[];
+  /** Sorted by name. */
+  contexts: Context[];
+  /** Live ones only, newest first. */
+  tabSessions: TabSession[];
+  /** Those in Trash too, as in chats. */
+  bookmarks: Bookmark[];
+  chats: Chat[];
+  captures: CaptureRecord[];
+  outbox: QueuedEntry[];
+}
+
+/** Returns the live sessions that the server holds, newest first. */
+export async function listTabSessions(database: Database): Promise<TabSession[]> {
+  const items = await database.getAllFromIndex('items', 'type', 'session');
+  return items
+    .filter((item) => item.type === 'session')
+    .filter((tabSession) => tabSession.deletedAt === null)
+    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+}
+
+/** Returns null while the browser is not paired. */
+export async function readLibrary(): Promise<Library | null> {
+  const { pairing, disabledSites } = await readDeviceState();
+  if (!pairing) return null;
+  const database = await openDatabase(pairing.accountId);
+  const [state, contexts, tabSessions, bookmarks, chats, captures, outbox] = await Promise.all([
+    readState(database),
+    database.getAll('contexts'),
+    listTabSessions(database),
+    database.getAllFromIndex('items', 'type', 'bookmark'),
+    database.getAllFromIndex('items', 'type', 'chat'),
+    database.getAll('captures'),
+    database.getAll('outbox'),
+  ]).finally(() => database.close());
+  if (!state.account) return null;
+  return {
+    ...state,
+    account: state.account,
+    isRevoked: pairing.token === null,
+    disabledSites,
+    contexts: contexts.sort((first, second) => first.name.localeCompare(second.name)),
+    tabSessions,
+    bookmarks: bookmarks.filter((item) => item.type === 'bookmark'),
+    chats: chats.filter((item) => item.type === 'chat'),
+    captures,
+    outbox,
+  };
+}
+
+/** Returns the id of every chat, bookmark and session on the server, those in Trash included. */
+export async function listSavedItemIds(accountId: string): Promise<Set<string>> {
+  const database = await openDatabase(accountId);
+  return new Set(await database.getAllKeys('items').finally(() => database.close()));
+}
