@@ -1,0 +1,54 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const bundleIdentifier = process.env.CARREL_BUNDLE_ID ?? 'app.carrel';
+
+const config: ExpoConfig = {
+  name: 'Carrel',
+  slug: 'carrel',
+  scheme: 'carrel',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  platforms: ['ios', 'android'],
+  ios: {
+    bundleIdentifier,
+    appleTeamId: process.env.CARREL_APPLE_TEAM_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: bundleIdentifier,
+    // A cloud backup would copy the library's database out of the user's account.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#242424',
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-apple-authentication',
+    'expo-sqlite',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#242424' },
+      },
+    ],
+  ],
+  extra: { apiUrl: process.env.CARREL_API_URL ?? 'http://127.0.0.1:8000' },
+};
+
+export default config;

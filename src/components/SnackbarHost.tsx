@@ -1,0 +1,40 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { hideSnackbar, useSnackbarStore } from '../stores/snackbarStore';
+import { fonts, radii, sizes } from '../theme';
+
+const DURATION_MS = 3_000;
+const DURATION_WITH_ACTION_MS = 7_000;
+
+export function SnackbarHost(): ReactElement | null {
+  const snackbar = useSnackbarStore((state) => state.snackbar);
+
+  useEffect(() => {
+    if (snackbar) AccessibilityInfo.announceForAccessibility(snackbar.message);
+  }, [snackbar]);
+
+  if (!snackbar) return null;
+  return (
+    <Snackbar
+      key={snackbar.id}
+      visible
+      elevation={0}
+      duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+      action={snackbar.action && { ...snackbar.action, labelStyle: styles.actionLabel }}
+      onDismiss={() => hideSnackbar(snackbar.id)}
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+    >
+      {snackbar.message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clears the tab bar and the footers of detail screens.
+  wrapper: { bottom: 64, alignItems: 'center', paddingHorizontal: 16 },
+  snackbar: { width: '100%', maxWidth: sizes.formColumn, borderRadius: radii.card },
+  actionLabel: { fontFamily: fonts.bold },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '../theme';
+import { Text } from './Text';
+
+interface TabScreenProps {
+  title: string;
+  actions?: ReactNode;
+  /** Has no horizontal padding, so that lists can scroll edge to edge. */
+  children: ReactNode;
+}
+
+/** The frame of a tab: a large title with actions, above the content. */
+export function TabScreen({ title, actions, children }: TabScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: Math.max(insets.top, spacing.sm) }]}>
+      <View style={styles.header}>
+        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.readingColumn + 2 * spacing.lg,
+    alignSelf: 'center',
+  },
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+  },
+  actions: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+});
