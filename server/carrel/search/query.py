@@ -1,0 +1,76 @@
+"""Parses the text of the search box."""
+
+import re
+from typing import NamedTuple
+
+from carrel.search.postings import MAX_TERM_COUNT, Lookup
+from carrel.search.tokenizer import Token, tokenize_text
+
+QUOTE_PATTERN = re.compile('["“”„«»]')
+# An exact word outranks a longer word that starts with it, and the parts of a compound.
+INEXACT_MATCH_WEIGHT = 0.25
+
+
+class QueryWord(NamedTuple):
+    token: Token
+    is_prefix: bool = False
+
+
+# Words that must be adjacent: quoted text, or text without spaces such as main.py or 供应商.
+Phrase = list[QueryWord]
+
+
+def parse_query(query: str) -> list[Phrase]:
+    """Return the phrases that an item must all contain. The last word is a prefix unless quoted."""
+    segments = QUOTE_PATTERN.split(query)
+    phrases: list[Phrase] = []
+    remaining_count = MAX_TERM_COUNT
+    is_last_word_open = False
+    for index, segment in enumerate(segments):
+        is_quoted = index % 2 == 1
+        for phrase_text in [segment] if is_quoted else segment.split():
+            if tokens := tokenize_text(phrase_text)[:remaining_count]:
+                phrases.append([QueryWord(token) for token in tokens])
+                remaining_count -= len(tokens)
+                is_last_word_open = index == len(segments) - 1
+    if is_last_word_open:
+        last_token = phrases[-1][-1].token
+        phrases[-1][-1] = QueryWord(last_token, is_prefix=not last_token.is_unspaced)
+    return phrases
+
+
+def list_words(phrases: list[Phrase]) -> list[QueryWord]:
+    return [word for phrase in phrases for word in phrase]
+
+
+def build_lookups(words: list[QueryWord]) -> list[Lookup]:
+    """Return lookups that find every item with a word; format_phrase gives the exact condition."""
+    lookups = []
+    for index, (token, is_prefix) in enumerate(words):
+        lookups.append(Lookup(index, token.stem))
+        if is_prefix:
+            lookups.append(Lookup(index, token.word, is_prefix=True, weight=INEXACT_MATCH_WEIGHT))
+        if token.parts:
+            longest_part = max(token.parts, key=len)
+            is_open = is_prefix and longest_part == token.parts[-1]
+            lookups.append(Lookup(index, longest_part, is_open, INEXACT_MATCH_WEIGHT))
+    return lookups
+
+
+def needs_position_check(phrase: Phrase) -> bool:
+    return len(phrase) > 1 or bool(phrase[0].token.parts)
+
+
+def format_word(word: QueryWord) -> str:
+    token, is_prefix = word
+    alternatives = [token.stem, f"{token.word}:*"] if is_prefix else [token.stem]
+    if token.parts:
+        # gpt4 also matches inside chatGpt4 (one position) and GPT-4 (adjacent positions).
+        suffix = ":*" if is_prefix else ""
+        alternatives += [operator.join(token.parts) + suffix for operator in (" <0> ", " <-> ")]
+    return f"({' | '.join(alternatives)})"
+
+
+def format_phrase(phrase: Phrase) -> str:
+    """Return phrase as a tsquery over Passage.terms."""
+    return " <-> ".join(map(format_word, phrase))

@@ -1,0 +1,152 @@
+"""Cuts a readable snippet from a passage, and finds the query's words in it."""
+
+import re
+from collections.abc import Iterator
+from typing import NamedTuple
+
+from carrel.search.query import Phrase, QueryWord, list_words
+from carrel.search.tokenizer import Token, locate_tokens
+
+MAX_SNIPPET_LENGTH = 200
+# A result card shows about this many characters, so the match must come early.
+VISIBLE_LENGTH = 80
+MAX_LEAD_LENGTH = 24
+ELLIPSIS = "…"
+
+# A passage is a fragment that may begin inside any construct, so a Markdown parser cannot read it.
+MARKDOWN_REPLACEMENTS = [
+    (re.compile(pattern, re.MULTILINE), replacement)
+    for pattern, replacement in (
+        (r"^[ \t]*(?:```|~~~).*$|^[ \t|:=*_-]{3,}$", ""),  # fences, rules and table dividers
+        (r"^[ \t]*(?:(?:#{1,6}|[-*+>]|\[[ x]\])[ \t]+)+", ""),  # headings, lists and quotes
+        (r"!?\[([^\[\]\n]*)\]\([^()\s]*\)", r"\1"),  # links and images
+        (r"(?<![\w*])([*_])(?=[^\s*_])([^*_\n]+)(?<=\S)\1(?![\w*])", r"\2"),  # emphasis
+        (r"(?<!\w)\*{2,3}(?=\S)|(?<=\S)\*{2,3}(?!\w)|~~|`", ""),  # strong, strikethrough, code
+        (r"^[ \t]*\|(.*)\|[ \t]*$", r"\1"),  # table borders
+    )
+]
+
+
+class Match(NamedTuple):
+    start: int
+    end: int
+    phrase_index: int
+
+
+class Snippet(NamedTuple):
+    text: str
+    highlights: list[tuple[int, int]]
+
+
+def remove_markdown(text: str) -> str:
+    for pattern, replacement in MARKDOWN_REPLACEMENTS:
+        text = pattern.sub(replacement, text)
+    return text
+
+
+def has_term(token: Token, term: str, *, is_prefix: bool) -> bool:
+    if is_prefix:
+        return any(candidate.startswith(term) for candidate in token.terms)
+    return term in token.terms
+
+
+def count_matching_tokens(word: QueryWord, tokens: list[Token], index: int) -> int:
+    """Return how many tokens match word at index, by the rules of query.format_word."""
+    if index == len(tokens):
+        return 0
+    token, parts = tokens[index], word.token.parts
+    if word.token.stem in token.terms or has_term(token, word.token.word, is_prefix=word.is_prefix):
+        return 1
+    if not parts:
+        return 0
+
+    def has_parts(candidates: list[Token]) -> bool:
+        return len(candidates) == len(parts) and all(
+            has_term(candidate, part, is_prefix=word.is_prefix and number == len(parts))
+            for number, (candidate, part) in enumerate(zip(candidates, parts, strict=True), 1)
+        )
+
+    if has_parts([token] * len(parts)):
+        return 1
+    return len(parts) if has_parts(tokens[index : index + len(parts)]) else 0
+
+
+def find_matches(text: str, phrases: list[Phrase]) -> Iterator[Match]:
+    located = list(locate_tokens(text))
+    tokens = [token for _, _, token in located]
+    for start_index in range(len(tokens)):
+        for phrase_index, phrase in enumerate(phrases):
+            end_index = start_index
+            for word in phrase:
+                token_count = count_matching_tokens(word, tokens, end_index)
+                if token_count == 0:
+                    break
+                end_index += token_count
+            else:
+                yield Match(located[start_index][0], located[end_index - 1][1], phrase_index)
+
+
+def choose_anchor(matches: list[Match]) -> Match:
+    """Return the earliest match that is closely followed by the most different phrases."""
+
+    def count_visible_phrases(anchor: Match) -> int:
+        end = anchor.start + VISIBLE_LENGTH
+        return len({match.phrase_index for match in matches if anchor.start <= match.start < end})
+
+    return max(matches, key=count_visible_phrases)
+
+
+def find_window(text: str, anchor: Match) -> tuple[int, int]:
+    start = 0
+    if anchor.start > MAX_LEAD_LENGTH:
+        space_index = text.find(" ", anchor.start - MAX_LEAD_LENGTH, anchor.start)
+        # Without spaces the text is a URL or a script with wide characters.
+        start = space_index + 1 if space_index >= 0 else anchor.start - MAX_LEAD_LENGTH // 2
+    end = start + MAX_SNIPPET_LENGTH
+    if end >= len(text):
+        return start, len(text)
+    space_index = text.rfind(" ", max(anchor.end, end - MAX_LEAD_LENGTH), end)
+    return start, space_index if space_index >= 0 else end
+
+
+def convert_to_highlights(text: str, matches: list[Match], *, shift: int) -> list[tuple[int, int]]:
+    """Move matches by shift, and return those inside text as disjoint UTF-16 ranges."""
+    ranges: list[tuple[int, int]] = []
+    for match in matches:
+        start, end = match.start + shift, min(match.end + shift, len(text))
+        if ranges and start <= ranges[-1][1] < len(text):
+            ranges[-1] = (ranges[-1][0], max(end, ranges[-1][1]))
+        elif start < end:
+            ranges.append((start, end))
+    return [(count_code_units(text[:start]), count_code_units(text[:end])) for start, end in ranges]
+
+
+def count_code_units(text: str) -> int:
+    return len(text.encode("utf-16-le")) // 2
+
+
+def find_best_matches(text: str, phrases: list[Phrase]) -> list[Match]:
+    # A phrase that continues in the next passage is highlighted word by word.
+    return list(find_matches(text, phrases)) or list(
+        find_matches(text, [[word] for word in list_words(phrases)])
+    )
+
+
+def build_title_snippet(title: str, phrases: list[Phrase]) -> Snippet:
+    return Snippet(title, convert_to_highlights(title, find_best_matches(title, phrases), shift=0))
+
+
+def build_snippet(passage_text: str, phrases: list[Phrase]) -> Snippet:
+    text = " ".join(remove_markdown(passage_text).split())
+    matches = find_best_matches(text, phrases)
+    if not matches:
+        # The match is in the markup itself, such as the address of a link.
+        text = " ".join(passage_text.split())
+        matches = find_best_matches(text, phrases)
+    start, end = find_window(text, choose_anchor(matches) if matches else Match(0, 0, 0))
+    lead = ELLIPSIS if start > 0 else ""
+    visible = lead + text[start:end]
+    highlights = convert_to_highlights(
+        visible, [match for match in matches if match.start >= start], shift=len(lead) - start
+    )
+    return Snippet(visible + (ELLIPSIS if end < len(text) else ""), highlights)
