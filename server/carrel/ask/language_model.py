@@ -4,6 +4,8 @@ from collections.abc import AsyncGenerator, Sequence
 from dataclasses import dataclass
 from typing import Literal, Protocol
 
+from carrel.errors import CarrelError
+
 
 @dataclass(frozen=True)
 class Message:
@@ -11,9 +13,10 @@ class Message:
     content: str
 
 
-class LanguageModelError(Exception):
+class LanguageModelError(CarrelError):
     """The provider did not complete its answer. The message holds no prompt or answer text."""
 
+    status_code = 502
     code = "model_failed"
 
 

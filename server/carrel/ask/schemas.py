@@ -1,13 +1,15 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, Field, model_validator
 
 from carrel.ask.models import Preset
 from carrel.limits import MAX_QUESTION_LENGTH
 from carrel.schemas import CLEAN_TEXT, ApiModel
 from carrel.search.models import AuthorRole
+
+SOURCE_WORD_BUDGET = 2_000
 
 
 class QuestionRequest(ApiModel):
@@ -20,12 +22,18 @@ class QuestionRequest(ApiModel):
 
 
 class SourcesRequest(QuestionRequest):
-    max_word_count: int = Field(default=2_000, ge=1, le=10_000)
+    max_word_count: int = Field(default=SOURCE_WORD_BUDGET, ge=1, le=10_000)
 
 
 class AskRequest(QuestionRequest):
     ask_id: UUID
     ai_consent: bool
+
+    @model_validator(mode="after")
+    def require_question_or_preset(self) -> Self:
+        if not self.question.strip() and self.preset is None:
+            raise ValueError("question is blank and preset is missing")
+        return self
 
 
 class SummariseRequest(ApiModel):
@@ -66,6 +74,9 @@ class DoneEvent(ApiModel):
 
 class ErrorEvent(ApiModel):
     code: str
+
+
+StreamEvent = TokenEvent | Citation | DoneEvent | ErrorEvent
 
 
 class AskQueryRecord(ApiModel):
