@@ -1,12 +1,19 @@
 """The error hierarchy and its handlers. Messages name parameters and ids, never content."""
 
+import logging
+from collections.abc import Mapping
+from http import HTTPStatus
 from typing import ClassVar
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy import exc
+from starlette.exceptions import HTTPException
 
 from carrel.schemas import ErrorBody
+
+logger = logging.getLogger(__name__)
 
 
 class CarrelError(Exception):
@@ -14,6 +21,7 @@ class CarrelError(Exception):
 
     status_code: ClassVar[int]
     code: ClassVar[str]
+    headers: Mapping[str, str] | None = None
 
 
 class UnauthorizedError(CarrelError):
@@ -31,15 +39,46 @@ class NotFoundError(CarrelError):
     code = "not_found"
 
 
-def create_error_response(*, status_code: int, code: str, message: str) -> JSONResponse:
-    return JSONResponse(ErrorBody(code=code, message=message).model_dump(), status_code)
+class UnavailableError(CarrelError):
+    """Another server failed, and a retry may succeed."""
+
+    status_code = 503
+    code = "unavailable"
+
+
+def create_error_response(
+    *, status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    return JSONResponse(ErrorBody(code=code, message=message).model_dump(), status_code, headers)
 
 
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(CarrelError)
     async def handle_carrel_error(_: Request, error: CarrelError) -> JSONResponse:
+        if isinstance(error, UnavailableError):
+            logger.error("A dependency is unavailable", exc_info=error)
         return create_error_response(
-            status_code=error.status_code, code=error.code, message=str(error)
+            status_code=error.status_code,
+            code=error.code,
+            message=str(error),
+            headers=error.headers,
+        )
+
+    @app.exception_handler(exc.OperationalError)
+    @app.exception_handler(exc.TimeoutError)
+    async def handle_database_outage(_: Request, error: exc.SQLAlchemyError) -> JSONResponse:
+        logger.error("The database is unavailable", exc_info=error)
+        return create_error_response(
+            status_code=503, code=UnavailableError.code, message="the database is unavailable"
+        )
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        status = HTTPStatus(error.status_code)
+        # HTTPStatus names 413 differently across Python versions.
+        code = "payload_too_large" if status == 413 else status.name.lower()
+        return create_error_response(
+            status_code=status, code=code, message=error.detail, headers=error.headers
         )
 
     @app.exception_handler(RequestValidationError)

@@ -1,14 +1,10 @@
 """Tests run over HTTP against a migrated PostgreSQL database, with real commits."""
 
-import os
-from pathlib import Path
+from secrets import token_urlsafe
 from uuid import uuid4
 
 import pytest
-from alembic import command
-from alembic.config import Config
 from fastapi.testclient import TestClient
-from sqlalchemy import create_engine, make_url, text
 
 from carrel.accounts.users import create_user
 from carrel.app import create_app
@@ -16,34 +12,25 @@ from carrel.auth.models import AuthScope
 from carrel.auth.tokens import issue_token
 from carrel.services import Services
 from carrel.settings import Settings
+from dev.server.apple import APPLE_CLIENT_ID, StandInApple
+from dev.server.databases import create_temporary_database
 from dev.server.language_model import QuotingLanguageModel
-
-SERVER_DIRECTORY = Path(__file__).parent.parent
+from dev.server.mailer import InMemoryMailer
+from dev.server.purchase_verifier import DevPurchaseVerifier
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    """Create a database for this test process on the server that DATABASE_URL names."""
-    server_url = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres"))
-    database_name = f"carrel_test_{uuid4().hex}"
-    admin_engine = create_engine(server_url.set(database="postgres"), isolation_level="AUTOCOMMIT")
-    with admin_engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {database_name}"))
-    url = server_url.set(database=database_name).render_as_string(hide_password=False)
-    attributes = {"database_url": url}
-    try:
-        command.upgrade(Config(SERVER_DIRECTORY / "alembic.ini", attributes=attributes), "head")
+    with create_temporary_database() as url:
         yield url
-    finally:
-        with admin_engine.connect() as connection:
-            connection.execute(text(f"DROP DATABASE {database_name} WITH (FORCE)"))
 
 
 @pytest.fixture
 def settings(database_url, tmp_path):
     return Settings(
         database_url=database_url,
-        jwt_secret=uuid4().hex * 2,
+        jwt_secret=token_urlsafe(32),
+        apple_client_id=APPLE_CLIENT_ID,
         public_url="http://testserver",
         media_directory=tmp_path / "media",
     )
@@ -55,8 +42,23 @@ def language_model():
 
 
 @pytest.fixture
-def services(language_model):
-    return Services(language_model=language_model)
+def mailer():
+    return InMemoryMailer()
+
+
+@pytest.fixture(scope="session")
+def apple():
+    return StandInApple()
+
+
+@pytest.fixture
+def services(apple, language_model, mailer):
+    return Services(
+        apple_keys=apple,
+        language_model=language_model,
+        mailer=mailer,
+        purchase_verifier=DevPurchaseVerifier(),
+    )
 
 
 @pytest.fixture
@@ -68,7 +70,6 @@ def app(settings, services):
 def anonymous_client(app):
     with TestClient(app) as client:
         yield client
-    app.state.session_factory.kw["bind"].dispose()
 
 
 @pytest.fixture

@@ -1,12 +1,15 @@
+from datetime import timedelta
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from carrel.accounts.models import User
+from carrel.auth.auth_sessions import record_use
 from carrel.auth.models import AuthScope
+from carrel.auth.rate_limits import count_request, get_client_network
 from carrel.auth.tokens import Caller, authenticate_token
-from carrel.database import DbSession
+from carrel.database import DbSession, SessionFactory
 from carrel.errors import ForbiddenError, UnauthorizedError
 from carrel.settings import AppSettings
 
@@ -16,21 +19,59 @@ BearerCredentials = Annotated[
 
 
 def get_caller(
-    credentials: BearerCredentials, db_session: DbSession, settings: AppSettings
+    request: Request, credentials: BearerCredentials, db_session: DbSession, settings: AppSettings
 ) -> Caller:
+    """Authenticate and count the request. It commits, so a route starts its own transaction."""
     if credentials is None:
         raise UnauthorizedError("Authorization header has no bearer token")
-    return authenticate_token(db_session, settings=settings, token=credentials.credentials)
+    caller = authenticate_token(db_session, settings=settings, token=credentials.credentials)
+    request.state.user_id = caller.user.id
+    count_request(
+        db_session,
+        settings=settings,
+        key=f"user:{caller.user.id}",
+        limit=settings.requests_per_user_per_minute,
+        window=timedelta(minutes=1),
+    )
+    record_use(db_session, auth_session=caller.auth_session)
+    db_session.commit()
+    return caller
 
 
 # Accepts extension tokens too; use it only on routes in the extension's allowlist.
 AnyCaller = Annotated[Caller, Depends(get_caller)]
 
 
-async def get_app_user(caller: AnyCaller) -> User:
+async def get_app_caller(caller: AnyCaller) -> Caller:
     if caller.auth_session.scope is not AuthScope.APP:
         raise ForbiddenError(f"scope={caller.auth_session.scope} cannot use this route")
+    return caller
+
+
+AppCaller = Annotated[Caller, Depends(get_app_caller)]
+
+
+async def get_app_user(caller: AppCaller) -> User:
     return caller.user
 
 
 CurrentUser = Annotated[User, Depends(get_app_user)]
+
+
+def count_ip_request(
+    request: Request, session_factory: SessionFactory, settings: AppSettings
+) -> None:
+    host = request.client.host if request.client else "unknown"
+    with session_factory.begin() as db_session:
+        count_request(
+            db_session,
+            settings=settings,
+            key=f"ip:{get_client_network(host)}",
+            limit=settings.sign_in_requests_per_ip_per_hour,
+            window=timedelta(hours=1),
+        )
+
+
+# For the routes that take no token. Its own concurrency limit keeps a flood of them from
+# occupying every worker thread and connection.
+IP_RATE_LIMIT = Depends(count_ip_request, max_concurrency=2)

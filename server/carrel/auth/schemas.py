@@ -6,7 +6,7 @@ from pydantic import EmailStr, Field
 
 from carrel.accounts.schemas import Account
 from carrel.auth.models import AuthScope
-from carrel.schemas import CLEAN_TEXT, ApiModel
+from carrel.schemas import CLEAN_TEXT, ApiModel, CleanText
 
 DeviceName = Annotated[str, Field(min_length=1, max_length=100), CLEAN_TEXT]
 TypedCode = Annotated[str, Field(max_length=100), CLEAN_TEXT]
@@ -27,8 +27,8 @@ class EmailVerifyRequest(ApiModel):
 
 
 class AppleSignInRequest(ApiModel):
-    identity_token: str
-    nonce: str
+    identity_token: CleanText
+    nonce: CleanText
     device_name: DeviceName
 
 

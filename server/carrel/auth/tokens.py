@@ -2,10 +2,13 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 import jwt
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from carrel.accounts.models import User
+from carrel.accounts.users import build_account, create_missing_user_error
 from carrel.auth.models import AuthScope, AuthSession
+from carrel.auth.schemas import SignInResponse
 from carrel.errors import UnauthorizedError
 from carrel.settings import Settings
 
@@ -31,13 +34,31 @@ def issue_token(
     return jwt.encode(claims, load_signing_key(settings), algorithm=ALGORITHM)
 
 
+def sign_in_device(
+    db_session: Session, *, settings: Settings, user: User, scope: AuthScope, device_name: str
+) -> SignInResponse:
+    token = issue_token(
+        db_session, settings=settings, user=user, scope=scope, device_name=device_name
+    )
+    return SignInResponse(token=token, account=build_account(user))
+
+
 def authenticate_token(db_session: Session, *, settings: Settings, token: str) -> Caller:
     try:
         claims = jwt.decode(token, load_signing_key(settings), algorithms=[ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("token is invalid") from error
-    user = db_session.get(User, UUID(claims["sub"]))
-    auth_session = db_session.get(AuthSession, (UUID(claims["sub"]), UUID(claims["sid"])))
-    if user is None or auth_session is None:
+    user_id = UUID(claims["sub"])
+    row = db_session.execute(
+        select(User, AuthSession)
+        .outerjoin(
+            AuthSession, (AuthSession.user_id == User.id) & (AuthSession.id == UUID(claims["sid"]))
+        )
+        .where(User.id == user_id)
+    ).one_or_none()
+    if row is None:
+        raise create_missing_user_error(db_session, user_id=user_id)
+    user, auth_session = row
+    if auth_session is None:
         raise UnauthorizedError("token is revoked")
     return Caller(user=user, auth_session=auth_session)
