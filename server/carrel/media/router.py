@@ -16,6 +16,7 @@ from carrel.media.store import AppMediaStore
 from carrel.media.uploads import IncompleteUploadError, get_voice_note, store_recording
 from carrel.settings import AppSettings
 
+RECORDING_PATH = "/media/{audioKey}"
 WAV_MEDIA_TYPE = "audio/wav"
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 # FastAPI reads an UploadFile parameter before it runs any dependency, so the route parses the
@@ -61,7 +62,7 @@ OwnRecording = Annotated[RecordingKey, Depends(authorize_recording)]
 
 
 @router.put(
-    "/media/{audioKey}",
+    RECORDING_PATH,
     status_code=204,
     max_body_size=MAX_RECORDING_BYTES,
     openapi_extra={"requestBody": UPLOAD_BODY},
@@ -89,7 +90,7 @@ async def upload_recording(
 
 
 @router.get(
-    "/media/{audioKey}",
+    RECORDING_PATH,
     response_class=FileResponse,
     responses={200: {"content": {WAV_MEDIA_TYPE: {"schema": BINARY_SCHEMA}}}},
 )

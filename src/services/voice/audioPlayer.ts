@@ -1,0 +1,60 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+import { getAudioFile } from './audioFiles';
+
+export interface PlaybackStatus {
+  isPlaying: boolean;
+  positionSec: number;
+  isFinished: boolean;
+  hasFailed: boolean;
+}
+
+export interface Playback {
+  play(): Promise<void>;
+  pause(): void;
+  seek(positionSec: number): Promise<void>;
+  setRate(rate: number): void;
+  close(): void;
+}
+
+export interface AudioPlayer {
+  /** Opens a file of the AudioFileStore, paused at its start. */
+  open(path: string, onStatus: (status: PlaybackStatus) => void): Promise<Playback>;
+}
+
+const STATUS_INTERVAL_MS = 100;
+
+export const expoAudioPlayer: AudioPlayer = {
+  async open(path, onStatus) {
+    const source = { uri: getAudioFile(path).uri };
+    const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
+    const subscription = player.addListener('playbackStatusUpdate', (status) =>
+      onStatus({
+        isPlaying: status.playing,
+        positionSec: status.currentTime,
+        isFinished: status.didJustFinish,
+        hasFailed: Boolean(status.error),
+      }),
+    );
+    return {
+      async play() {
+        // Recording leaves the iOS audio session in a category that is silent or uses the headset.
+        await setAudioModeAsync({
+          playsInSilentMode: true,
+          allowsRecording: false,
+          interruptionMode: 'doNotMix',
+        });
+        player.play();
+      },
+      pause: () => player.pause(),
+      seek: (positionSec) => player.seekTo(positionSec),
+      setRate: (rate) => player.setPlaybackRate(rate, 'high'),
+      close() {
+        subscription.remove();
+        player.pause();
+        player.remove();
+        player.release();
+      },
+    };
+  },
+};
