@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import NotRequired, TypedDict
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, text
+from sqlalchemy import BigInteger, Computed, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -68,7 +68,15 @@ class Context(UserRecord):
     is_excluded_from_ai: Mapped[bool]
     updated_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
+    # Set, with deleted_at, on a duplicate whose id is an alias of another context.
+    merged_into_id: Mapped[UUID | None]
     version: Mapped[int] = mapped_column(BigInteger)
+
+
+LARGE_COLUMNS = ("body", "url", "description", "tabs", "turns", "transcript", "summary")
+CONTENT_BYTE_COUNT = " + ".join(
+    f"coalesce(octet_length({column}::text), 0)" for column in LARGE_COLUMNS
+)
 
 
 class Item(UserRecord):
@@ -89,6 +97,8 @@ class Item(UserRecord):
     updated_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
     version: Mapped[int] = mapped_column(BigInteger)
+    # Lets a reader size a page without decompressing its rows.
+    content_byte_count: Mapped[int] = mapped_column(Computed(CONTENT_BYTE_COUNT, persisted=True))
 
 
 class Note(Item):
@@ -126,6 +136,10 @@ class Chat(Item):
     full_text_stored: Mapped[bool] = mapped_column(nullable=True)
     is_partial: Mapped[bool] = mapped_column(nullable=True)
     turns: Mapped[list[StoredTurn]] = mapped_column(JSONB(none_as_null=True), nullable=True)
+    # The site's title. It differs from title once the user has renamed the chat.
+    captured_title: Mapped[str | None]
+    # When a partial capture last added turns, which source_updated_at does not cover.
+    partially_captured_at: Mapped[datetime | None]
 
 
 class VoiceNote(Item):
@@ -138,6 +152,31 @@ class VoiceNote(Item):
     upload_state: Mapped[UploadState] = mapped_column(nullable=True)
 
 
+class Tombstone(UserRecord):
+    """What remains of a purged item or a deleted answer: ids, and no content."""
+
+    __tablename__ = "tombstones"
+    __table_args__ = (
+        Index(None, "user_id", "version"),
+        Index(
+            None,
+            "user_id",
+            "conversation_hash",
+            postgresql_where=text("conversation_hash IS NOT NULL"),
+        ),
+    )
+
+    # None for an answer.
+    item_type: Mapped[ItemType | None]
+    # A late edit becomes a note in this context, which may be excluded from AI.
+    context_id: Mapped[UUID | None]
+    conversation_hash: Mapped[bytes | None]
+    version: Mapped[int] = mapped_column(BigInteger)
+
+
+Index(None, Item.deleted_at, postgresql_where=text("deleted_at IS NOT NULL"))
+Index(None, Note.user_id, Note.conflict_of_id, postgresql_where=text("conflict_of_id IS NOT NULL"))
+Index(None, TabSession.user_id, TabSession.week_key, postgresql_where=text("week_key IS NOT NULL"))
 Index(
     None,
     Chat.user_id,

@@ -1,24 +1,29 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from carrel import limits
+from carrel.library.fields import (
+    CapturedTitle,
+    ClientTime,
+    Colour,
+    ContextName,
+    Description,
+    DurationSeconds,
+    ExternalId,
+    FaviconDataUrl,
+    NormalizedUrl,
+    NoteBody,
+    SessionNote,
+    Timestamp,
+    Title,
+    Transcript,
+    WebUrl,
+    WeekKey,
+)
 from carrel.library.models import ChatSite, ItemType, TabSessionSource, UploadState
-from carrel.schemas import CLEAN_TEXT, ApiModel, CleanText
-
-Title = Annotated[str, Field(max_length=limits.MAX_TITLE_LENGTH), CLEAN_TEXT]
-WebUrl = Annotated[str, Field(max_length=limits.MAX_URL_LENGTH), CLEAN_TEXT]
-NoteBody = Annotated[str, Field(max_length=limits.MAX_NOTE_BODY_LENGTH), CLEAN_TEXT]
-SessionNote = Annotated[str, Field(max_length=limits.MAX_SESSION_NOTE_LENGTH), CLEAN_TEXT]
-Description = Annotated[str, Field(max_length=limits.MAX_DESCRIPTION_LENGTH), CLEAN_TEXT]
-Transcript = Annotated[str, Field(max_length=limits.MAX_TRANSCRIPT_LENGTH), CLEAN_TEXT]
-DurationSeconds = Annotated[int, Field(ge=0, le=limits.MAX_RECORDING_SECONDS)]
-WeekKey = Annotated[str, Field(pattern=r"^\d{4}-W\d{2}$")]
-ContextName = Annotated[
-    str, Field(min_length=1, max_length=limits.MAX_CONTEXT_NAME_LENGTH), CLEAN_TEXT
-]
-Colour = Annotated[str, Field(max_length=32), CLEAN_TEXT]
+from carrel.schemas import ApiModel, CleanText
 
 
 class ContextRecord(ApiModel):
@@ -26,33 +31,33 @@ class ContextRecord(ApiModel):
     name: ContextName
     colour: Colour
     is_excluded_from_ai: bool
-    updated_at: AwareDatetime
-    deleted_at: AwareDatetime | None = None
+    updated_at: ClientTime
+    deleted_at: ClientTime | None = None
 
 
 class Tab(ApiModel):
     id: UUID
     url: WebUrl
-    norm_url: WebUrl
-    title: Title
-    position: int
-    favicon_data_url: CleanText | None = None
+    norm_url: NormalizedUrl
+    title: CapturedTitle
+    position: int = Field(ge=0, lt=2**31)
+    favicon_data_url: FaviconDataUrl | None = None
 
 
 class Turn(ApiModel):
-    id: CleanText
+    id: ExternalId
     role: Literal["user", "assistant"]
     markdown: CleanText
-    created_at: AwareDatetime | None = None
+    created_at: Timestamp | None = None
 
 
 class BaseItemRecord(ApiModel):
     id: UUID
     title: Title
     context_id: UUID | None = None
-    created_at: AwareDatetime
-    updated_at: AwareDatetime
-    deleted_at: AwareDatetime | None = None
+    created_at: ClientTime
+    updated_at: ClientTime
+    deleted_at: ClientTime | None = None
 
 
 class NoteRecord(BaseItemRecord):
@@ -63,8 +68,9 @@ class NoteRecord(BaseItemRecord):
 
 class BookmarkRecord(BaseItemRecord):
     type: Literal[ItemType.BOOKMARK]
+    title: CapturedTitle
     url: WebUrl
-    norm_url: WebUrl
+    norm_url: NormalizedUrl
     description: Description | None = None
 
 
@@ -78,11 +84,12 @@ class TabSessionRecord(BaseItemRecord):
 
 class ChatRecord(BaseItemRecord):
     type: Literal[ItemType.CHAT]
+    title: CapturedTitle
     site: ChatSite
-    conversation_id: CleanText
+    conversation_id: ExternalId
     source_url: WebUrl
-    source_updated_at: AwareDatetime | None = None
-    model_label: Title | None = None
+    source_updated_at: Timestamp | None = None
+    model_label: CapturedTitle | None = None
     full_text_stored: bool
     is_partial: bool
     turns: list[Turn] = Field(max_length=limits.MAX_TURN_COUNT)

@@ -1,3 +1,54 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter(tags=["sync"])
+from fastapi import APIRouter, Query, Response, status
+
+from carrel.accounts.versions import lock_user
+from carrel.auth.dependencies import AnyCaller
+from carrel.database import DbSession
+from carrel.library.snapshots import begin_snapshot
+from carrel.limits import MAX_PUSH_BYTES
+from carrel.media.store import AppMediaStore
+from carrel.purge.audio import remove_pending_audio
+from carrel.sync.pull import render_pull_response
+from carrel.sync.push import apply_mutations, parse_mutation
+from carrel.sync.push_results import get_rejected_item_ids, render_push_response
+from carrel.sync.schemas import PullResponse, PurgeItem, PushRequest, PushResponse
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+
+@router.post(
+    "/push",
+    response_model=PushResponse,
+    responses={402: {"model": PushResponse, "description": "The free item limit refused items"}},
+    max_body_size=MAX_PUSH_BYTES,
+)
+def push_mutations(
+    body: PushRequest, caller: AnyCaller, db_session: DbSession, media_store: AppMediaStore
+) -> Response:
+    scope = caller.auth_session.scope
+    mutations = [parse_mutation(raw_mutation) for raw_mutation in body.mutations]
+    user = lock_user(db_session, user_id=caller.user.id)
+    outcomes = apply_mutations(db_session, user=user, scope=scope, mutations=mutations)
+    content = render_push_response(
+        db_session, user=user, scope=scope, mutations=mutations, outcomes=outcomes
+    )
+    db_session.commit()
+    if any(isinstance(mutation, PurgeItem) for mutation in mutations):
+        remove_pending_audio(db_session, media_store=media_store, user_id=user.id)
+        db_session.commit()
+    is_limited = bool(get_rejected_item_ids(outcomes))
+    status_code = status.HTTP_402_PAYMENT_REQUIRED if is_limited else status.HTTP_200_OK
+    return Response(content, status_code, media_type="application/json")
+
+
+@router.get("/pull", response_model=PullResponse)
+def pull_changes(
+    caller: AnyCaller, db_session: DbSession, since: Annotated[int, Query(ge=0)] = 0
+) -> Response:
+    user, scope = caller.user, caller.auth_session.scope
+    # A pull with no changes reads nothing but the user row, so it needs no snapshot.
+    if since != user.sync_version:
+        user = begin_snapshot(db_session, user_id=user.id)
+    content = render_pull_response(db_session, user=user, scope=scope, since=since)
+    return Response(content, media_type="application/json")

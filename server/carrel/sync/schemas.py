@@ -1,34 +1,48 @@
-from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, SkipValidation
+from pydantic import Field, SkipValidation
 
 from carrel import limits
 from carrel.accounts.schemas import Account
 from carrel.ask.schemas import AskQueryRecord
+from carrel.library import fields
 from carrel.library import schemas as library
 from carrel.schemas import ApiModel, CleanText, ErrorBody
+from carrel.sync.models import MutationStatus
 
 
 class ItemFields(ApiModel):
     """The editable fields of all item types. Only the fields that are present count."""
 
-    title: library.Title | None = None
+    title: fields.Title | None = None
     context_id: UUID | None = None
-    body: library.NoteBody | None = None
+    body: fields.NoteBody | None = None
     conflict_of_id: UUID | None = None
-    url: library.WebUrl | None = None
-    norm_url: library.WebUrl | None = None
-    description: library.Description | None = None
-    note: library.SessionNote | None = None
-    duration_sec: library.DurationSeconds | None = None
-    transcript: library.Transcript | None = None
+    url: fields.WebUrl | None = None
+    norm_url: fields.NormalizedUrl | None = None
+    description: fields.Description | None = None
+    note: fields.SessionNote | None = None
+    duration_sec: fields.DurationSeconds | None = None
+    transcript: fields.Transcript | None = None
+
+
+class ItemBaseValues(ItemFields):
+    """The values that an edit started from. They may be past a limit that the edit corrects."""
+
+    title: fields.CapturedTitle | None = None
+    body: CleanText | None = None
+    url: fields.UrlWithoutCredentials | None = None
+    norm_url: fields.UrlWithoutCredentials | None = None
+    description: CleanText | None = None
+    note: CleanText | None = None
+    duration_sec: int | None = None
+    transcript: CleanText | None = None
 
 
 class ContextFields(ApiModel):
-    name: library.ContextName | None = None
-    colour: library.Colour | None = None
+    name: fields.ContextName | None = None
+    colour: fields.Colour | None = None
     is_excluded_from_ai: bool | None = None
 
 
@@ -40,7 +54,11 @@ class AccountFields(ApiModel):
 
 class BaseMutation(ApiModel):
     mutation_id: UUID
-    updated_at: AwareDatetime
+    updated_at: fields.ClientTime
+
+
+class ItemMutation(BaseMutation):
+    item_id: UUID
 
 
 class CreateItem(BaseMutation):
@@ -48,43 +66,42 @@ class CreateItem(BaseMutation):
     item: library.ItemRecord
 
 
-class UpdateItem(BaseMutation):
+class UpdateItem(ItemMutation):
     kind: Literal["updateItem"]
-    item_id: UUID
-    base_values: ItemFields
+    base_values: ItemBaseValues
     changes: ItemFields
 
 
-class DeleteItem(BaseMutation):
+class DeleteItem(ItemMutation):
     kind: Literal["deleteItem"]
-    item_id: UUID
+    base_updated_at: fields.Timestamp | None = Field(
+        default=None,
+        description="The item's updatedAt on the device, so that an edit that the user has seen "
+        "never outranks the deletion",
+    )
 
 
-class RestoreItem(BaseMutation):
+class RestoreItem(ItemMutation):
     kind: Literal["restoreItem"]
-    item_id: UUID
 
 
-class PurgeItem(BaseMutation):
+class PurgeItem(ItemMutation):
     kind: Literal["purgeItem"]
-    item_id: UUID
 
 
-class AddTabs(BaseMutation):
+class AddTabs(ItemMutation):
     kind: Literal["addTabs"]
-    item_id: UUID
     tabs: list[library.Tab] = Field(max_length=limits.MAX_TAB_COUNT)
 
 
-class RemoveTab(BaseMutation):
+class RemoveTab(ItemMutation):
     kind: Literal["removeTab"]
-    item_id: UUID
-    url: CleanText
+    url: fields.UrlWithoutCredentials
 
 
 class BackUpTabs(BaseMutation):
     kind: Literal["backUpTabs"]
-    week_key: library.WeekKey
+    week_key: fields.WeekKey
     tabs: list[library.Tab] = Field(max_length=limits.MAX_TAB_COUNT)
 
 
@@ -109,6 +126,11 @@ class UpdateContext(BaseMutation):
 class DeleteContext(BaseMutation):
     kind: Literal["deleteContext"]
     context_id: UUID
+    protects_excluded_items: bool | None = Field(
+        default=None,
+        description="True unless the user chose to make the items available to AI: a context "
+        "that is excluded from AI and still has live items is then not deleted",
+    )
 
 
 class UpdateAccount(BaseMutation):
@@ -137,14 +159,6 @@ Mutation = Annotated[
 class PushRequest(ApiModel):
     # Each mutation is validated on its own, so that an invalid one does not fail the batch.
     mutations: list[SkipValidation[Mutation]] = Field(max_length=limits.MAX_PUSH_MUTATION_COUNT)
-
-
-class MutationStatus(StrEnum):
-    APPLIED = "applied"
-    CONFLICT = "conflict"
-    IGNORED = "ignored"
-    LIMIT_EXCEEDED = "limitExceeded"
-    INVALID = "invalid"
 
 
 class MutationResult(ApiModel):
