@@ -28,8 +28,13 @@ export interface BatchLimits {
   maxByteCount: number;
 }
 
-/** The server can refuse these for the free limit, and then has no item for later mutations. */
-const ITEM_ADDING_KINDS: Mutation['kind'][] = ['createItem', 'restoreItem', 'captureChat'];
+/** If the server refuses one of these, the record is not as the later mutations expect it. */
+const PREREQUISITE_KINDS: Mutation['kind'][] = [
+  'updateItem',
+  'createItem',
+  'restoreItem',
+  'captureChat',
+];
 
 export function getRecordId(mutation: Mutation): string {
   if ('item' in mutation) return mutation.item.id;
@@ -92,14 +97,14 @@ export function selectSendableEntries(entries: OutboxEntry[], itemCapacity: numb
  */
 export function selectBatch(entries: OutboxEntry[], limits: BatchLimits): OutboxEntry[] {
   const batch: OutboxEntry[] = [];
-  const addedRecordIds = new Set<string>();
+  const changedRecordIds = new Set<string>();
   let byteCount = 0;
   for (const entry of entries) {
     byteCount += entry.byteCount;
     const isFull = batch.length >= limits.maxEntryCount || byteCount > limits.maxByteCount;
-    if (batch.length > 0 && (isFull || addedRecordIds.has(entry.recordId))) break;
+    if (batch.length > 0 && (isFull || changedRecordIds.has(entry.recordId))) break;
     batch.push(entry);
-    if (ITEM_ADDING_KINDS.includes(entry.kind)) addedRecordIds.add(entry.recordId);
+    if (PREREQUISITE_KINDS.includes(entry.kind)) changedRecordIds.add(entry.recordId);
   }
   return batch;
 }

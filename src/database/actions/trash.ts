@@ -1,0 +1,42 @@
+import { TRASH_RETENTION_DAYS } from '../../../common/limits';
+import { getItemSummaries, selectItemIds } from '../itemQueries';
+import { removeItems } from '../itemStorage';
+import { mutateItem, type Writer } from './writer';
+
+const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
+
+/** Moves the items to Trash. */
+export async function deleteItems(writer: Writer, itemIds: string[]): Promise<void> {
+  for (const { id, deletedAt } of await getItemSummaries(writer.transaction, itemIds)) {
+    if (deletedAt === null) await mutateItem(writer, { kind: 'deleteItem', itemId: id });
+  }
+}
+
+export async function restoreItems(writer: Writer, itemIds: string[]): Promise<void> {
+  for (const { id, deletedAt } of await getItemSummaries(writer.transaction, itemIds)) {
+    if (deletedAt !== null) await mutateItem(writer, { kind: 'restoreItem', itemId: id });
+  }
+}
+
+/** Deletes the items for good, in Trash or not, with their unsynced changes. */
+export async function purgeItems(writer: Writer, itemIds: string[]): Promise<void> {
+  await deleteItems(writer, itemIds);
+  for (const itemId of itemIds) await mutateItem(writer, { kind: 'purgeItem', itemId });
+}
+
+export async function emptyTrash(writer: Writer): Promise<void> {
+  await purgeItems(writer, await selectItemIds(writer.transaction, 'deleted_at IS NOT NULL'));
+}
+
+/**
+ * Removes this device's copies of expired items. It sends nothing, so a wrong clock destroys nothing
+ * on the server, and it skips an item with unsynced changes, of which the server has no copy.
+ */
+export async function purgeExpiredItems({ transaction, now }: Writer): Promise<void> {
+  const expiredIds = await selectItemIds(
+    transaction,
+    'deleted_at < ? AND id NOT IN (SELECT record_id FROM outbox)',
+    [Date.parse(now) - RETENTION_MS],
+  );
+  await removeItems(transaction, expiredIds);
+}

@@ -1,0 +1,138 @@
+import { getPageKey } from '../../common/url';
+import type { SqlExecutor, SqlValue } from '../services/database';
+import { JSON_LIST } from './database';
+import { parseSyncProblem, selectSyncColumns, type SyncColumns } from './outbox';
+import { createPage, FIRST_PAGE, PAGE_SIZE } from './paging';
+import type {
+  ItemDetail,
+  ItemFilter,
+  ItemMetadata,
+  ItemSummary,
+  Page,
+  PageCursor,
+  StoredItem,
+  SyncInfo,
+} from './types';
+
+interface SyncRow extends SyncColumns {
+  conflict_of_id: string | null;
+}
+
+interface SummaryRow extends SyncRow {
+  id: string;
+  title: string;
+  context_id: string | null;
+  listed_at: number;
+  deleted_at: number | null;
+  summary: string;
+}
+
+const SYNC_COLUMNS = `conflict_of_id, ${selectSyncColumns('items.id')}`;
+
+/** A parameter that may be the id of a context that was merged into another. */
+export const RESOLVED_CONTEXT_ID =
+  'coalesce((SELECT context_id FROM context_aliases WHERE alias_id = ?), ?)';
+
+function toSyncInfo(row: SyncRow): SyncInfo {
+  const syncProblem = parseSyncProblem(row);
+  if (row.conflict_of_id !== null) return { syncState: 'conflict', syncProblem };
+  return { syncState: row.has_entries ? 'local' : 'synced', syncProblem };
+}
+
+async function selectSummaries(
+  sql: SqlExecutor,
+  clauses: string,
+  parameters: SqlValue[] = [],
+): Promise<ItemSummary[]> {
+  const rows = await sql.getAll<SummaryRow>(
+    `SELECT id, title, context_id, listed_at, deleted_at, summary, ${SYNC_COLUMNS}
+     FROM items ${clauses}`,
+    parameters,
+  );
+  return rows.map((row) => ({
+    ...(JSON.parse(row.summary) as ItemMetadata & { preview: string }),
+    ...toSyncInfo(row),
+    id: row.id,
+    title: row.title,
+    contextId: row.context_id,
+    listedAt: new Date(row.listed_at).toISOString(),
+    deletedAt: row.deleted_at === null ? null : new Date(row.deleted_at).toISOString(),
+  }));
+}
+
+export async function listItems(
+  sql: SqlExecutor,
+  { type, contextId }: ItemFilter = {},
+  cursor: PageCursor = FIRST_PAGE,
+): Promise<Page<ItemSummary>> {
+  const rows = await selectSummaries(
+    sql,
+    `WHERE deleted_at IS NULL AND (listed_at, id) < (?, ?)
+     ${type ? 'AND type = ?' : ''} ${contextId ? `AND context_id = ${RESOLVED_CONTEXT_ID}` : ''}
+     ORDER BY listed_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
+    [...cursor, ...(type ? [type] : []), ...(contextId ? [contextId, contextId] : [])],
+  );
+  return createPage(rows, (row) => [Date.parse(row.listedAt), row.id]);
+}
+
+export async function listTrash(
+  sql: SqlExecutor,
+  cursor: PageCursor = FIRST_PAGE,
+): Promise<Page<ItemSummary>> {
+  const rows = await selectSummaries(
+    sql,
+    `WHERE deleted_at IS NOT NULL AND (deleted_at, id) < (?, ?)
+     ORDER BY deleted_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
+    cursor,
+  );
+  return createPage(rows, (row) => [Date.parse(row.deletedAt ?? ''), row.id]);
+}
+
+/** Returns the summaries of those itemIds that are on this device, in Trash or not. */
+export function getItemSummaries(sql: SqlExecutor, itemIds: string[]): Promise<ItemSummary[]> {
+  return selectSummaries(sql, `WHERE id IN ${JSON_LIST}`, [JSON.stringify(itemIds)]);
+}
+
+/** Returns the live conflict copies, of one note if originalId is given, newest first. */
+export function listConflictCopies(sql: SqlExecutor, originalId?: string): Promise<ItemSummary[]> {
+  return selectSummaries(
+    sql,
+    `INDEXED BY items_by_conflict
+     WHERE conflict_of_id IS NOT NULL AND conflict_of_id = coalesce(?, conflict_of_id)
+       AND deleted_at IS NULL
+     ORDER BY listed_at DESC`,
+    [originalId ?? null],
+  );
+}
+
+/** Returns a live bookmark of the same page as url (see isSamePage). */
+export async function findBookmarkByUrl(
+  sql: SqlExecutor,
+  url: string,
+): Promise<ItemSummary | null> {
+  const [bookmark] = await selectSummaries(sql, 'WHERE page_key = ? AND deleted_at IS NULL', [
+    getPageKey(url),
+  ]);
+  return bookmark ?? null;
+}
+
+/** Returns the item, in Trash or not. A chat has turnCount in place of its turns. */
+export async function getItem(sql: SqlExecutor, itemId: string): Promise<ItemDetail | null> {
+  const [row] = await sql.getAll<SyncRow & { record: string }>(
+    `SELECT record, ${SYNC_COLUMNS} FROM items WHERE id = ?`,
+    [itemId],
+  );
+  return row ? { ...(JSON.parse(row.record) as StoredItem), ...toSyncInfo(row) } : null;
+}
+
+export async function selectItemIds(
+  sql: SqlExecutor,
+  condition: string,
+  parameters: SqlValue[] = [],
+): Promise<string[]> {
+  const rows = await sql.getAll<{ id: string }>(
+    `SELECT id FROM items WHERE ${condition}`,
+    parameters,
+  );
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,31 @@
+import { Database } from 'node-sqlite3-wasm';
+
+import type { DatabaseFiles, SqliteConnection, SqlValue } from '../../src/services/database';
+
+export function wrapDatabase(database: Database): SqliteConnection {
+  return {
+    execute: async (sql) => database.exec(sql),
+    run: async (sql, parameters) => {
+      database.run(sql, parameters);
+    },
+    getAll: async <Row>(sql: string, parameters?: SqlValue[]) =>
+      database.all(sql, parameters) as Row[],
+    close: async () => database.close(),
+  };
+}
+
+/** Real SQLite in memory. Like a file, a database keeps its content until it is deleted. */
+export function createMemoryDatabaseFiles(): DatabaseFiles {
+  const databases = new Map<string, Database>();
+  return {
+    async open(name) {
+      const database = databases.get(name) ?? new Database();
+      databases.set(name, database);
+      return { ...wrapDatabase(database), close: async () => undefined };
+    },
+    async delete(name) {
+      databases.get(name)?.close();
+      databases.delete(name);
+    },
+  };
+}
