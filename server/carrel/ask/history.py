@@ -8,8 +8,20 @@ from sqlalchemy.dialects.postgresql import JSONPATH, array
 from sqlalchemy.orm import Session
 
 from carrel.accounts.models import User
-from carrel.accounts.versions import allocate_sync_version
+from carrel.accounts.versions import allocate_sync_version, notify_change
 from carrel.ask.models import AskQuery
+from carrel.errors import NotFoundError
+from carrel.library.tombstones import add_tombstone
+
+
+def delete_ask_query(db_session: Session, *, user: User, ask_id: UUID) -> None:
+    """Delete an answer for good. The caller holds the lock on user."""
+    ask_query = db_session.get(AskQuery, (user.id, ask_id))
+    if ask_query is None:
+        raise NotFoundError(f"askId={ask_id} does not exist")
+    db_session.delete(ask_query)
+    add_tombstone(db_session, user=user, record_id=ask_id)
+    notify_change(db_session, user_id=user.id)
 
 
 def remove_citation_snippets(

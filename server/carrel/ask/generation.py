@@ -1,0 +1,152 @@
+"""Runs a model call apart from its HTTP connection, and charges for it only once it is stored."""
+
+import asyncio
+import logging
+from collections.abc import AsyncIterator, Callable, Sequence
+from contextlib import aclosing
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Protocol
+
+from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.orm import Session, sessionmaker
+
+from carrel.accounts.credits import take_credit
+from carrel.accounts.models import User
+from carrel.accounts.versions import lock_user, notify_change
+from carrel.ask.language_model import (
+    LanguageModel,
+    LanguageModelError,
+    LanguageModelTimeoutError,
+    Message,
+)
+from carrel.ask.marks import MarkRewriter
+from carrel.ask.models import CreditReservation
+from carrel.ask.reservations import RESERVATION_LIFETIME, release_reservation
+from carrel.ask.schemas import Citation, DoneEvent, ErrorEvent, StreamEvent, TokenEvent
+from carrel.errors import CarrelError
+from carrel.limits import MAX_NOTE_BODY_LENGTH
+from carrel.schemas import UNSTORABLE_CHARACTERS
+
+logger = logging.getLogger(__name__)
+
+CREDITS_PER_GENERATION = 1
+GENERATION_TIMEOUT = RESERVATION_LIFETIME - timedelta(minutes=1)
+# An answer can be saved as a note.
+MAX_ANSWER_LENGTH = MAX_NOTE_BODY_LENGTH
+
+
+class ModelNotConfiguredError(CarrelError):
+    status_code = 503
+    code = "model_not_configured"
+
+
+@dataclass(frozen=True)
+class GeneratedText:
+    text: str
+    cited_source_indexes: list[int]
+
+
+class StoreText(Protocol):
+    def __call__(
+        self, db_session: Session, *, user: User, generated: GeneratedText
+    ) -> Sequence[Citation]:
+        """Store generated under the lock on user, and return its citations."""
+        ...
+
+
+@dataclass(frozen=True)
+class GenerationJob:
+    reservation: CreditReservation
+    language_model: LanguageModel
+    messages: Sequence[Message]
+    source_count: int
+    store_text: StoreText
+
+
+def require_language_model(language_model: LanguageModel | None) -> LanguageModel:
+    if language_model is None:
+        raise ModelNotConfiguredError("LLM_BASE_URL is not set")
+    return language_model
+
+
+@dataclass(frozen=True)
+class GenerationRunner:
+    task_group: asyncio.TaskGroup
+    session_factory: sessionmaker[Session]
+    timeout: timedelta = GENERATION_TIMEOUT
+
+    def start_job(self, job: GenerationJob) -> AsyncIterator[StreamEvent]:
+        """Start job on the running event loop. It finishes even if nobody reads its events."""
+        events: asyncio.Queue[StreamEvent] = asyncio.Queue()
+        self.task_group.create_task(self._run_job(job, events.put_nowait), name="generation")
+        return read_events(events)
+
+    async def _run_job(self, job: GenerationJob, emit_event: Callable[[StreamEvent], None]) -> None:
+        ask_id = job.reservation.id
+        try:
+            generated = await self._generate_text(job, emit_event)
+            citations = await asyncio.to_thread(self._store_and_charge, job, generated)
+        # An exception that left this task would cancel every other job in task_group.
+        except Exception as error:
+            code = error.code if isinstance(error, CarrelError) else "server_error"
+            logger.exception("Generation failed", extra={"ask_id": ask_id, "code": code})
+            await asyncio.to_thread(self._release_credit, job.reservation)
+            emit_event(ErrorEvent(code=code))
+            return
+        for citation in citations:
+            emit_event(citation)
+        emit_event(DoneEvent(ask_id=ask_id, credits_used=CREDITS_PER_GENERATION))
+
+    async def _generate_text(
+        self, job: GenerationJob, emit_event: Callable[[StreamEvent], None]
+    ) -> GeneratedText:
+        rewriter = MarkRewriter(source_count=job.source_count)
+        text = ""
+        try:
+            async with asyncio.timeout(self.timeout.total_seconds()):
+                async for token in stream_tokens(job, rewriter):
+                    if token:
+                        text += token
+                        emit_event(TokenEvent(text=token))
+        except TimeoutError:
+            raise LanguageModelTimeoutError(f"Generation exceeded timeout={self.timeout}") from None
+        if not text.strip():
+            raise LanguageModelError("The answer is blank")
+        return GeneratedText(text, rewriter.cited_source_indexes)
+
+    def _store_and_charge(self, job: GenerationJob, generated: GeneratedText) -> Sequence[Citation]:
+        with self.session_factory.begin() as db_session:
+            user = lock_user(db_session, user_id=job.reservation.user_id)
+            if not release_reservation(db_session, reservation=job.reservation):
+                raise LanguageModelTimeoutError(f"askId={job.reservation.id} lost its reservation")
+            take_credit(user)
+            citations = job.store_text(db_session, user=user, generated=generated)
+            notify_change(db_session, user_id=user.id)
+            return citations
+
+    def _release_credit(self, reservation: CreditReservation) -> None:
+        try:
+            with self.session_factory.begin() as db_session:
+                release_reservation(db_session, reservation=reservation)
+        except SQLAlchemyError:
+            logger.exception("Reservation is left to expire", extra={"ask_id": reservation.id})
+
+
+async def stream_tokens(job: GenerationJob, rewriter: MarkRewriter) -> AsyncIterator[str]:
+    received_length = 0
+    async with aclosing(job.language_model.stream_answer(job.messages)) as chunks:
+        async for chunk in chunks:
+            received_length += len(chunk)
+            if received_length > MAX_ANSWER_LENGTH:
+                raise LanguageModelError(f"The answer exceeds max_length={MAX_ANSWER_LENGTH}")
+            yield rewriter.rewrite_chunk(UNSTORABLE_CHARACTERS.sub("", chunk))
+    yield rewriter.flush_text()
+
+
+async def read_events(events: asyncio.Queue[StreamEvent]) -> AsyncIterator[StreamEvent]:
+    while True:
+        event = await events.get()
+        yield event
+        if isinstance(event, DoneEvent | ErrorEvent):
+            return
