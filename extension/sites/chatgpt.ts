@@ -1,6 +1,6 @@
 import { parseChatGptConversation } from './chatgptParser';
 import { getString } from './json';
-import { createIdGetter } from './pageReader';
+import { createIdGetter } from './pageMetadata';
 import { getCookie, requestJson } from './requests';
 import type { PageAccess, SiteReader } from './types';
 

@@ -2,7 +2,7 @@ import { findActiveBranch } from './branches';
 import { keepVisibleTurns } from './chat';
 import { getArray, getString, getTime, getValue, parseEmbeddedJson } from './json';
 import { formatAttachment, formatCitation, joinBlocks, transformProse } from './markdown';
-import { createIdGetter } from './pageReader';
+import { createIdGetter } from './pageMetadata';
 import { requestJson } from './requests';
 import type { Conversation, SiteReader } from './types';
 

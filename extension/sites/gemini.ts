@@ -2,7 +2,7 @@ import type { Turn } from '../../common/api/types';
 import { keepVisibleTurns } from './chat';
 import { getArray, getString, getTime, getValue, parseEmbeddedJson } from './json';
 import { formatSourceList, joinBlocks, transformProse } from './markdown';
-import { readPageTitle } from './pageReader';
+import { readPageTitle } from './pageMetadata';
 import { requestSite } from './requests';
 import type { PageAccess, SiteReader } from './types';
 

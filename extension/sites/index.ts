@@ -1,3 +1,4 @@
+/** The background script imports this module, so it must not depend on a DOM. */
 import type { ChatSite } from '../../common/api/types';
 import { chatGptReader } from './chatgpt';
 import { claudeReader } from './claude';
@@ -28,14 +29,16 @@ export const CHAT_SITE_MATCHES = Object.values(SITE_READERS).flatMap(({ hosts })
   hosts.map((host) => `https://${host}/*`),
 );
 
-export function findSiteReader(url: URL): SiteReader | undefined {
-  return Object.values(SITE_READERS).find(({ hosts }) => hosts.includes(url.hostname));
+export function findSite(url: URL): ChatSite | null {
+  return (
+    Object.values(SITE_READERS).find(({ hosts }) => hosts.includes(url.hostname))?.site ?? null
+  );
 }
 
 /** Returns the conversation that url shows, or null for any other page and for a temporary chat. */
 export function findConversation(url: URL): ConversationAddress | null {
-  const reader = findSiteReader(url);
-  const conversationId = reader?.getConversationId(url);
-  if (!reader || !conversationId) return null;
-  return { site: reader.site, conversationId, chatId: createChatId(reader.site, conversationId) };
+  const site = findSite(url);
+  const conversationId = site && SITE_READERS[site].getConversationId(url);
+  if (!site || !conversationId) return null;
+  return { site, conversationId, chatId: createChatId(site, conversationId) };
 }

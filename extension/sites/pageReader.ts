@@ -11,20 +11,7 @@ export interface PageState {
   fingerprint: string;
 }
 
-const SITE_NAME = '(?:ChatGPT|Claude|(?:Google )?Gemini|Perplexity|DeepSeek|Grok)';
-const SITE_NAME_IN_TITLE = new RegExp(`(?:^| [-–|] )${SITE_NAME}$`);
 const FINGERPRINT_TEXT_LENGTH = 200;
-
-/** Returns a getId function for the attribute, found on the message, around it or inside it. */
-export function createIdGetter(
-  attribute: string,
-  pattern = /^(.+)$/,
-): (message: Element) => string | null {
-  return (message) => {
-    const holder = message.closest(`[${attribute}]`) ?? message.querySelector(`[${attribute}]`);
-    return pattern.exec(holder?.getAttribute(attribute) ?? '')?.[1] ?? null;
-  };
-}
 
 /** Chats that were opened earlier can stay mounted under a `display: none` ancestor. */
 function isDisplayed(element: Element): boolean {
@@ -99,10 +86,6 @@ export function readPageTurns(document: Document, layouts: PageLayout[]): Turn[]
     if (turns.length > 0) return turns;
   }
   return [];
-}
-
-export function readPageTitle(document: Document): string {
-  return document.title.replace(SITE_NAME_IN_TITLE, '');
 }
 
 export function readPageState(document: Document, layouts: PageLayout[]): PageState {

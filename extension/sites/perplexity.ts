@@ -5,6 +5,7 @@ import { formatAttachment, formatCitation, joinBlocks, transformProse } from './
 import { requestJson } from './requests';
 import type { Conversation, PageAccess, SiteReader } from './types';
 
+const CONVERSATION_PATH = /^\/(?:session|search)\/(?!new\b)([\w.%-]+)\/?$/;
 const API_VERSION = '2.18';
 const ENTRIES_PER_REQUEST = 100;
 const MAX_REQUEST_COUNT = 25;
@@ -98,8 +99,7 @@ export const perplexityReader: SiteReader = {
   site: 'perplexity',
   hosts: ['www.perplexity.ai', 'perplexity.ai'],
 
-  // `/search/<slug>` redirects here; reading it too would store the thread under two ids.
-  getConversationId: (url) => /^\/session\/([\w-]+)\/?$/.exec(url.pathname)?.[1] ?? null,
+  getConversationId: (url) => CONVERSATION_PATH.exec(url.pathname)?.[1] ?? null,
 
   getConversationUrl: (conversationId) =>
     `https://www.perplexity.ai/session/${encodeURIComponent(conversationId)}`,

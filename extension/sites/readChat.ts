@@ -1,6 +1,7 @@
 import type { Chat } from '../../common/api/types';
 import { createChat } from './chat';
-import { readPageTitle, readPageTurns } from './pageReader';
+import { readPageTitle } from './pageMetadata';
+import { readPageTurns } from './pageReader';
 import { SiteRequestError } from './requests';
 import type { Conversation, PageAccess, SiteReader } from './types';
 
