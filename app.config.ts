@@ -3,6 +3,9 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const bundleIdentifier = process.env.CARREL_BUNDLE_ID ?? 'app.carrel';
+const microphonePermission = 'Carrel uses the microphone to record voice notes and dictation.';
+const speechRecognitionPermission =
+  'Carrel transcribes your speech on this device. It is never sent away to be recognised.';
 
 const config: ExpoConfig = {
   name: 'Carrel',
@@ -37,6 +40,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-apple-authentication',
     'expo-sqlite',
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    ['expo-speech-recognition', { microphonePermission, speechRecognitionPermission }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
