@@ -18,10 +18,9 @@ from carrel.database import DbSession
 from carrel.schemas import ApiModel
 from carrel.settings import AppSettings
 from dev.server.apple import StandInApple
+from dev.server.demo.seed import DEMO_EMAIL, seed_demo_library
 from dev.server.language_model import QuotingLanguageModel
 from dev.server.mailer import InMemoryMailer, extract_code
-
-DEMO_EMAIL = "demo@example.com"
 
 
 class DevMail(ApiModel):
@@ -114,6 +113,8 @@ def create_dev_router(
         body: DevSignInRequest, db_session: DbSession, settings: AppSettings
     ) -> SignInResponse:
         user = find_or_create_user(db_session, email=body.email)
+        if body.with_demo_library or user.email == DEMO_EMAIL:
+            seed_demo_library(db_session, settings=settings, user_id=user.id)
         response = sign_in_device(
             db_session, settings=settings, user=user, scope=body.scope, device_name=body.device_name
         )

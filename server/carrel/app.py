@@ -61,9 +61,8 @@ def create_api() -> FastAPI:
         title="Carrel API",
         generate_unique_id_function=get_operation_id,
         lifespan=close_database_on_shutdown,
-        # Both pages load scripts from a CDN.
-        docs_url=None,
-        redoc_url=None,
+        # The documentation pages load scripts from a CDN.
+        docs=None,
     )
     add_error_handlers(app)
     for router in ROUTERS:

@@ -5,11 +5,18 @@ import logging
 import traceback
 from contextvars import ContextVar
 from datetime import UTC, datetime
+from uuid import UUID
 
-current_request_id: ContextVar[str | None] = ContextVar("current_request_id", default=None)
+# A mutable value, because worker threads get a copy of the context.
+request_log_fields: ContextVar[dict[str, str]] = ContextVar("request_log_fields")
 
 # The other attributes of a record come from `extra`. uvicorn adds color_message.
 STANDARD_ATTRIBUTES = {*vars(logging.makeLogRecord({})), "message", "asctime", "color_message"}
+
+
+def set_logged_user_id(user_id: UUID) -> None:
+    """Add user_id to every later log record of the current request."""
+    request_log_fields.get({})["user_id"] = str(user_id)
 
 
 def describe_error(error: BaseException) -> dict[str, object]:
@@ -37,14 +44,13 @@ class JsonFormatter(logging.Formatter):
             "level": record.levelname,
             "logger": record.name,
             "message": record.getMessage(),
+            **request_log_fields.get({}),
             **{
                 name: value
                 for name, value in vars(record).items()
                 if name not in STANDARD_ATTRIBUTES
             },
         }
-        if request_id := current_request_id.get():
-            entry["request_id"] = request_id
         if record.exc_info and record.exc_info[1] is not None:
             entry["error"] = describe_error(record.exc_info[1])
         return json.dumps(entry, default=str)

@@ -7,7 +7,7 @@ from starlette.requests import ClientDisconnect
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from carrel.errors import create_error_response
-from carrel.logs import current_request_id
+from carrel.logs import request_log_fields
 
 logger = logging.getLogger(__name__)
 
@@ -24,7 +24,7 @@ class RequestLogMiddleware:
             return
 
         request_id = uuid4().hex
-        current_request_id.set(request_id)
+        request_log_fields.set({"request_id": request_id})
         started_at = perf_counter()
         status_code: int | None = None
 
@@ -67,6 +67,5 @@ def log_request(scope: Scope, *, status_code: int | None, duration_seconds: floa
             "route": route.path if route else None,
             "status": status_code,
             "duration_ms": round(duration_seconds * 1000),
-            "user_id": scope.get("state", {}).get("user_id"),
         },
     )

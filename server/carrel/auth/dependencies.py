@@ -11,6 +11,7 @@ from carrel.auth.rate_limits import count_request, get_client_network
 from carrel.auth.tokens import Caller, authenticate_token
 from carrel.database import DbSession, SessionFactory
 from carrel.errors import ForbiddenError, UnauthorizedError
+from carrel.logs import set_logged_user_id
 from carrel.settings import AppSettings
 
 BearerCredentials = Annotated[
@@ -19,13 +20,13 @@ BearerCredentials = Annotated[
 
 
 def get_caller(
-    request: Request, credentials: BearerCredentials, db_session: DbSession, settings: AppSettings
+    credentials: BearerCredentials, db_session: DbSession, settings: AppSettings
 ) -> Caller:
     """Authenticate and count the request. It commits, so a route starts its own transaction."""
     if credentials is None:
         raise UnauthorizedError("Authorization header has no bearer token")
     caller = authenticate_token(db_session, settings=settings, token=credentials.credentials)
-    request.state.user_id = caller.user.id
+    set_logged_user_id(caller.user.id)
     count_request(
         db_session,
         settings=settings,
@@ -42,20 +43,39 @@ def get_caller(
 AnyCaller = Annotated[Caller, Depends(get_caller)]
 
 
-async def get_app_caller(caller: AnyCaller) -> Caller:
+def require_app_scope(caller: Caller) -> None:
     if caller.auth_session.scope is not AuthScope.APP:
         raise ForbiddenError(f"scope={caller.auth_session.scope} cannot use this route")
+
+
+async def get_app_caller(caller: AnyCaller) -> Caller:
+    require_app_scope(caller)
     return caller
 
 
 AppCaller = Annotated[Caller, Depends(get_app_caller)]
 
 
-async def get_app_user(caller: AppCaller) -> User:
+async def get_app_user(caller: AnyCaller) -> User:
+    require_app_scope(caller)
     return caller.user
 
 
 CurrentUser = Annotated[User, Depends(get_app_user)]
+
+
+def get_detached_user(
+    credentials: BearerCredentials, session_factory: SessionFactory, settings: AppSettings
+) -> User:
+    with session_factory() as db_session:
+        caller = get_caller(credentials, db_session, settings)
+    require_app_scope(caller)
+    return caller.user
+
+
+# For routes that read a slow body. CurrentUser would keep one of the few request sessions
+# until the route returns.
+DetachedUser = Annotated[User, Depends(get_detached_user)]
 
 
 def count_ip_request(
