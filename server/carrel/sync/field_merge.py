@@ -26,7 +26,7 @@ def merge_fields(
     changes: Mapping[str, object],
     is_later: bool,
 ) -> FieldMerge:
-    """Apply changes to record. is_later decides only fields that no longer hold their base value."""
+    """Apply changes to record. is_later decides only the fields that differ from base_values."""
     merge = FieldMerge()
     for field_name, new_value in changes.items():
         stored_value = getattr(record, field_name)

@@ -12,11 +12,9 @@ from carrel.ask.models import AskQuery
 from carrel.ask.schemas import AskQueryRecord
 from carrel.auth.models import AuthScope
 from carrel.library.models import Context, Item, Tombstone
+from carrel.library.paging import MAX_PAGE_ROW_COUNT, count_page_rows
 from carrel.library.records import CONTEXT_JSON, render_json_array, render_json_object
 from carrel.sync.scopes import build_item_filter, build_tombstone_filter, get_item_json
-
-MAX_PAGE_ROW_COUNT = 500
-MAX_PAGE_BYTES = 2 * 1024 * 1024
 
 VersionedModel = type[Item | Context | AskQuery | Tombstone]
 
@@ -69,12 +67,8 @@ def find_page_end(db_session: Session, *, user: User, scope: AuthScope, since: i
         )
     )
     rows = db_session.execute(changes.order_by("version").limit(MAX_PAGE_ROW_COUNT + 1)).all()
-    page_byte_count = 0
-    for row_index, (version, byte_count) in enumerate(rows):
-        page_byte_count += byte_count
-        if row_index == MAX_PAGE_ROW_COUNT or (row_index > 0 and page_byte_count > MAX_PAGE_BYTES):
-            return int(version) - 1
-    return user.sync_version
+    row_count = count_page_rows([byte_count for _, byte_count in rows])
+    return int(rows[row_count - 1].version) if row_count < len(rows) else user.sync_version
 
 
 def render_records(

@@ -43,7 +43,7 @@ def render_push_response(
             Item.user_id == user.id, Item.id.in_(record_ids), build_item_filter(scope)
         )
     )
-    item_json: dict[UUID | None, str] = {item_id: record for item_id, record in item_rows}
+    item_json: dict[UUID | None, str] = dict(item_rows.all())
     results = []
     for mutation, outcome in zip(mutations, outcomes, strict=True):
         record: str | None

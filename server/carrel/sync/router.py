@@ -1,20 +1,36 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response, status
+from fastapi import APIRouter, FastAPI, Query, Request, Response, status
+from sse_starlette import EventSourceResponse
 
 from carrel.accounts.versions import lock_user
-from carrel.auth.dependencies import AnyCaller
+from carrel.auth.dependencies import AnyCaller, AppCaller
 from carrel.database import DbSession
 from carrel.library.snapshots import begin_snapshot
 from carrel.limits import MAX_PUSH_BYTES
 from carrel.media.store import AppMediaStore
 from carrel.purge.audio import remove_pending_audio
+from carrel.sync.events import ChangeStreams
+from carrel.sync.listener import ChangeListener
 from carrel.sync.pull import render_pull_response
 from carrel.sync.push import apply_mutations, parse_mutation
 from carrel.sync.push_results import get_rejected_item_ids, render_push_response
 from carrel.sync.schemas import PullResponse, PurgeItem, PushRequest, PushResponse
 
-router = APIRouter(prefix="/sync", tags=["sync"])
+
+@asynccontextmanager
+async def provide_change_streams(app: FastAPI) -> AsyncIterator[None]:
+    listener = ChangeListener(app.state.settings.database_url)
+    app.state.change_streams = ChangeStreams(
+        listener=listener, session_factory=app.state.session_factory
+    )
+    yield
+    await listener.close()
+
+
+router = APIRouter(prefix="/sync", tags=["sync"], lifespan=provide_change_streams)
 
 
 @router.post(
@@ -52,3 +68,10 @@ def pull_changes(
         user = begin_snapshot(db_session, user_id=user.id)
     content = render_pull_response(db_session, user=user, scope=scope, since=since)
     return Response(content, media_type="application/json")
+
+
+@router.get("/events", response_class=EventSourceResponse)
+async def stream_changes(request: Request, caller: AppCaller) -> EventSourceResponse:
+    """A `changed` event on connecting, and whenever a pull may return something new."""
+    change_streams: ChangeStreams = request.app.state.change_streams
+    return EventSourceResponse(change_streams.stream_events(caller.auth_session))
