@@ -18,12 +18,13 @@ function appendTabs(tabs: Tab[], addedTabs: TabInput[]): Tab[] {
 }
 
 function applyItemMutation(item: Item, mutation: Mutation): Item {
-  const { updatedAt } = mutation;
+  // As on the server, a slow clock does not move updatedAt back.
+  const updatedAt = mutation.updatedAt > item.updatedAt ? mutation.updatedAt : item.updatedAt;
   switch (mutation.kind) {
     case 'updateItem':
       return Object.assign({ ...item, updatedAt }, mutation.changes);
     case 'deleteItem':
-      return { ...item, updatedAt, deletedAt: updatedAt };
+      return { ...item, updatedAt, deletedAt: item.deletedAt ?? mutation.updatedAt };
     case 'restoreItem':
       return { ...item, updatedAt, deletedAt: null };
     case 'addTabs':

@@ -12,6 +12,10 @@ export interface ContextWithItemCount extends LocalContext {
   itemCount: number;
 }
 
+/** Resolves an id, given as two parameters, that may name a context that was merged into another. */
+export const RESOLVED_CONTEXT_ID =
+  'coalesce((SELECT context_id FROM context_aliases WHERE alias_id = ?), ?)';
+
 /** Returns the live contexts, sorted by name. */
 export async function listContexts(sql: SqlExecutor): Promise<LocalContext[]> {
   const rows = await sql.getAll<SyncColumns & { record: string }>(
@@ -39,28 +43,17 @@ export async function listContextsWithItemCounts(
 export async function getContext(sql: SqlExecutor, contextId: string): Promise<Context | null> {
   const [context] = await selectRecords<Context>(
     sql,
-    `SELECT record FROM contexts
-     WHERE id = coalesce((SELECT context_id FROM context_aliases WHERE alias_id = ?), ?)`,
+    `SELECT record FROM contexts WHERE id = ${RESOLVED_CONTEXT_ID}`,
     [contextId, contextId],
   );
   return context ?? null;
 }
 
-function reassignItems(sql: SqlExecutor, fromId: string, toId: string | null): Promise<void> {
-  return sql.run(
-    `UPDATE items SET context_id = ?, record = json_set(record, '$.contextId', ?)
-     WHERE context_id = ?`,
-    [toId, toId, fromId],
-  );
-}
-
-/** Stores context. A deleted context leaves its items without one. */
-export async function saveContext(sql: SqlExecutor, context: Context): Promise<void> {
-  await sql.run('INSERT OR REPLACE INTO contexts (id, record) VALUES (?, ?)', [
+export function saveContext(sql: SqlExecutor, context: Context): Promise<void> {
+  return sql.run('INSERT OR REPLACE INTO contexts (id, record) VALUES (?, ?)', [
     context.id,
     JSON.stringify(context),
   ]);
-  if (context.deletedAt !== null) await reassignItems(sql, context.id, null);
 }
 
 /** Records that the server merged the context aliasId into contextId. */
@@ -76,18 +69,27 @@ export async function saveContextAlias(
     'INSERT OR REPLACE INTO context_aliases (context_id, alias_id) VALUES (?, ?)',
     parameters,
   );
-  await sql.run('UPDATE outbox SET record_id = ? WHERE record_id = ?', parameters);
-  await reassignItems(sql, aliasId, contextId);
+  // The server does not apply the deletion of an alias to the context that it merged into.
+  await sql.run(
+    "UPDATE outbox SET record_id = ? WHERE record_id = ? AND kind = 'updateContext'",
+    parameters,
+  );
+  await sql.run(
+    `UPDATE items SET record = json_set(record, '$.contextId', ?), context_id = ?
+     WHERE context_id = ?`,
+    [contextId, ...parameters],
+  );
 }
 
-/** Returns items with each contextId resolved through aliases, and null for a deleted context. */
-export async function resolveItemContexts(sql: SqlExecutor, items: Item[]): Promise<Item[]> {
-  const resolvedIds = new Map<string | null, string | null>([[null, null]]);
-  for (const { contextId } of items) {
-    if (contextId === null || resolvedIds.has(contextId)) continue;
-    const context = await getContext(sql, contextId);
-    // An unknown context is still to come, on a later page of the pull.
-    resolvedIds.set(contextId, context?.deletedAt ? null : (context?.id ?? contextId));
-  }
-  return items.map((item) => ({ ...item, contextId: resolvedIds.get(item.contextId) ?? null }));
+export async function resolveContextAliases(sql: SqlExecutor, items: Item[]): Promise<Item[]> {
+  const rows = await sql.getAll<{ alias_id: string; context_id: string }>(
+    'SELECT alias_id, context_id FROM context_aliases',
+  );
+  const contextIds = new Map<string | null, string>(
+    rows.map((row) => [row.alias_id, row.context_id]),
+  );
+  return items.map((item) => ({
+    ...item,
+    contextId: contextIds.get(item.contextId) ?? item.contextId,
+  }));
 }

@@ -3,7 +3,7 @@ import type { Item, Mutation } from '../../common/api/types';
 import { combineUpdates, hasCommonField, isUpdate, mergeMutations } from '../../common/sync/merge';
 import { createOutboxEntry, getRecordId } from '../../common/sync/outbox';
 import { replayItemMutations } from '../../common/sync/replay';
-import { findNoteBodyError } from '../../common/sync/validation';
+import { findMutationError } from '../../common/sync/validation';
 import type { SqlExecutor } from '../services/database';
 import { deleteEntries, insertEntry, loadEntries, type LoadedEntry } from './outbox';
 
@@ -81,15 +81,9 @@ function planAutosaveMerge(entries: LoadedEntry[], mutation: Mutation): OutboxEd
   const lastEntry = entries.at(-1);
   if (lastEntry?.state !== 'pending') return null;
   const merged = mergeMutations(lastEntry.mutation, mutation);
-  // An overlong body would keep the valid text of lastEntry from syncing.
-  if (!merged || findBodyError(merged)) return null;
+  // A value past its limit would keep the valid text of lastEntry from syncing.
+  if (!merged || findMutationError(merged)) return null;
   return { removedEntries: [lastEntry], mutations: [merged] };
-}
-
-function findBodyError(mutation: Mutation): LoadedEntry['error'] {
-  if (mutation.kind === 'updateItem') return findNoteBodyError(mutation.changes.body);
-  if (mutation.kind !== 'createItem' || mutation.item.type !== 'note') return null;
-  return findNoteBodyError(mutation.item.body);
 }
 
 export async function enqueueMutation(
@@ -107,7 +101,7 @@ export async function enqueueMutation(
         planAutosaveMerge(entries, mutation));
   await deleteEntries(sql, edit?.removedEntries ?? []);
   for (const queuedMutation of edit?.mutations ?? [mutation]) {
-    const error = findBodyError(queuedMutation);
+    const error = findMutationError(queuedMutation);
     const state = error ? 'invalid' : 'pending';
     const entry = createOutboxEntry(queuedMutation);
     await insertEntry(sql, { ...entry, state, error, mutation: queuedMutation });

@@ -1,5 +1,6 @@
 import { getPageKey } from '../../common/url';
 import type { SqlExecutor, SqlValue } from '../services/database';
+import { RESOLVED_CONTEXT_ID } from './contexts';
 import { JSON_LIST } from './database';
 import { parseSyncProblem, selectSyncColumns, type SyncColumns } from './outbox';
 import { createPage, FIRST_PAGE, PAGE_SIZE } from './paging';
@@ -29,9 +30,13 @@ interface SummaryRow extends SyncRow {
 
 const SYNC_COLUMNS = `conflict_of_id, ${selectSyncColumns('items.id')}`;
 
-/** A parameter that may be the id of a context that was merged into another. */
-export const RESOLVED_CONTEXT_ID =
-  'coalesce((SELECT context_id FROM context_aliases WHERE alias_id = ?), ?)';
+/**
+ * An item of a deleted context shows none, but keeps the id: the server can refuse the deletion, or
+ * restore the context, without sending its items again.
+ */
+const VISIBLE_CONTEXT_ID = `nullif(context_id, (
+  SELECT id FROM contexts WHERE id = context_id AND record ->> 'deletedAt' IS NOT NULL
+)) AS context_id`;
 
 function toSyncInfo(row: SyncRow): SyncInfo {
   const syncProblem = parseSyncProblem(row);
@@ -45,7 +50,7 @@ async function selectSummaries(
   parameters: SqlValue[] = [],
 ): Promise<ItemSummary[]> {
   const rows = await sql.getAll<SummaryRow>(
-    `SELECT id, title, context_id, listed_at, deleted_at, summary, ${SYNC_COLUMNS}
+    `SELECT id, title, ${VISIBLE_CONTEXT_ID}, listed_at, deleted_at, summary, ${SYNC_COLUMNS}
      FROM items ${clauses}`,
     parameters,
   );
@@ -118,11 +123,16 @@ export async function findBookmarkByUrl(
 
 /** Returns the item, in Trash or not. A chat has turnCount in place of its turns. */
 export async function getItem(sql: SqlExecutor, itemId: string): Promise<ItemDetail | null> {
-  const [row] = await sql.getAll<SyncRow & { record: string }>(
-    `SELECT record, ${SYNC_COLUMNS} FROM items WHERE id = ?`,
+  const [row] = await sql.getAll<SyncRow & { record: string; context_id: string | null }>(
+    `SELECT record, ${VISIBLE_CONTEXT_ID}, ${SYNC_COLUMNS} FROM items WHERE id = ?`,
     [itemId],
   );
-  return row ? { ...(JSON.parse(row.record) as StoredItem), ...toSyncInfo(row) } : null;
+  if (!row) return null;
+  return {
+    ...(JSON.parse(row.record) as StoredItem),
+    contextId: row.context_id,
+    ...toSyncInfo(row),
+  };
 }
 
 export async function selectItemIds(

@@ -4,7 +4,7 @@ import { replayContextMutations, replayItemMutations } from '../../common/sync/r
 import type { PushOutcome, SyncStore } from '../../common/sync/store';
 import type { SqlExecutor } from '../services/database';
 import { removeAskQueries, saveAskQueries } from './askQueries';
-import { resolveItemContexts, saveContext, saveContextAlias } from './contexts';
+import { resolveContextAliases, saveContext, saveContextAlias } from './contexts';
 import type { Database, Transaction } from './database';
 import { requeuePendingEntries } from './enqueue';
 import { removeItems, saveItems } from './itemStorage';
@@ -26,7 +26,7 @@ async function saveServerItems(sql: SqlExecutor, items: Item[]): Promise<void> {
   const localItems = items.flatMap(
     (item) => replayItemMutations(item, mutationsByItem.get(item.id) ?? []) ?? [],
   );
-  await saveItems(sql, await resolveItemContexts(sql, localItems));
+  await saveItems(sql, await resolveContextAliases(sql, localItems));
 }
 
 async function saveServerContexts(sql: SqlExecutor, contexts: Context[]): Promise<void> {

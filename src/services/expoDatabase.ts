@@ -20,5 +20,9 @@ async function openConnection(name: string): Promise<SqliteConnection> {
 
 export const expoDatabaseFiles: DatabaseFiles = {
   open: openConnection,
-  delete: (name) => deleteDatabaseAsync(name),
+  async delete(name) {
+    // deleteDatabaseAsync throws for a missing file, and leaves the WAL file, which closing removes.
+    await (await openConnection(name)).close();
+    await deleteDatabaseAsync(name);
+  },
 };

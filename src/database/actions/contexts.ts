@@ -69,6 +69,11 @@ export async function deleteContext(
   if (itemHandling === 'deleteItems') {
     await deleteItems(writer, await selectItemIds(transaction, 'context_id = ?', [context.id]));
   }
-  const mutation = await queueMutation(writer, { kind: 'deleteContext', contextId: context.id });
+  const mutation = await queueMutation(writer, {
+    kind: 'deleteContext',
+    contextId: context.id,
+    // Keeping the items of a context that is known to be excluded releases them to AI.
+    protectsExcludedItems: !(context.isExcludedFromAi && itemHandling === 'keepItems'),
+  });
   await saveContext(transaction, replayContextMutations(context, [mutation]));
 }

@@ -1,6 +1,6 @@
 import type { Item, Tab } from '../../../common/api/types';
 import { createTabs, type Link } from '../../../common/sync/tabs';
-import { requireWebUrl, requireWithinLimits } from '../../../common/sync/validation';
+import { requireWebUrl } from '../../../common/sync/validation';
 import { normalizeUrl } from '../../../common/url';
 import { selectItemIds } from '../itemQueries';
 import { queueMutation, saveLocalItem, type Writer } from './writer';
@@ -50,8 +50,6 @@ function createBaseFields({ now, createId }: Writer, input: NewItem): BaseFields
 }
 
 async function insertItem(writer: Writer, item: Item): Promise<string> {
-  // An overlong note body is kept, as an invalid entry: see updateItem.
-  requireWithinLimits({ ...item, body: null });
   const existingIds = await selectItemIds(writer.transaction, 'id = ?', [item.id]);
   if (existingIds.length === 0) {
     await queueMutation(writer, { kind: 'createItem', item });

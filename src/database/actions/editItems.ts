@@ -33,8 +33,8 @@ function addNormUrl(values: ItemChanges): ItemFields {
  * Applies changes. An editor passes the values that it last loaded or saved as baseValues: a pull
  * may have changed the stored ones since, and the server must see that edit as concurrent.
  *
- * A note body past its limit does not throw, because an autosave must never drop typed text. It is
- * stored, and the item has syncProblem 'invalid' until an edit shortens it.
+ * A value past its limit does not throw, because an autosave must never drop typed text. It is
+ * stored, and the item has syncProblem 'invalid' until an edit corrects it.
  */
 export async function updateItem(
   writer: Writer,
@@ -42,7 +42,6 @@ export async function updateItem(
   changes: ItemChanges,
   baseValues: BaseValues = {},
 ): Promise<void> {
-  requireWithinLimits({ ...changes, body: null });
   const item = await getItem(writer.transaction, itemId);
   const update = diffFields<ItemFields>(
     { ...item, ...addNormUrl(baseValues) },

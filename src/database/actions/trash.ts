@@ -1,5 +1,5 @@
 import { TRASH_RETENTION_DAYS } from '../../../common/limits';
-import { getItemSummaries, selectItemIds } from '../itemQueries';
+import { getItem, getItemSummaries, selectItemIds } from '../itemQueries';
 import { removeItems } from '../itemStorage';
 import { mutateItem, type Writer } from './writer';
 
@@ -7,8 +7,10 @@ const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
 /** Moves the items to Trash. */
 export async function deleteItems(writer: Writer, itemIds: string[]): Promise<void> {
-  for (const { id, deletedAt } of await getItemSummaries(writer.transaction, itemIds)) {
-    if (deletedAt === null) await mutateItem(writer, { kind: 'deleteItem', itemId: id });
+  for (const itemId of itemIds) {
+    const item = await getItem(writer.transaction, itemId);
+    if (!item || item.deletedAt !== null) continue;
+    await mutateItem(writer, { kind: 'deleteItem', itemId, baseUpdatedAt: item.updatedAt });
   }
 }
 

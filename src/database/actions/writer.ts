@@ -1,6 +1,6 @@
 import type { Item, Mutation } from '../../../common/api/types';
 import { replayItemMutations } from '../../../common/sync/replay';
-import { resolveItemContexts } from '../contexts';
+import { resolveContextAliases } from '../contexts';
 import type { Transaction } from '../database';
 import { enqueueMutation } from '../enqueue';
 import { loadItem, removeItems, saveItems } from '../itemStorage';
@@ -23,7 +23,7 @@ export async function queueMutation(writer: Writer, content: MutationContent): P
 }
 
 export async function saveLocalItem({ transaction }: Writer, item: Item): Promise<void> {
-  await saveItems(transaction, await resolveItemContexts(transaction, [item]));
+  await saveItems(transaction, await resolveContextAliases(transaction, [item]));
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { ItemType, SearchResult } from '../../../common/api/types';
 import type { SqlExecutor, SqlValue } from '../../services/database';
+import { RESOLVED_CONTEXT_ID } from '../contexts';
 import { JSON_LIST } from '../database';
-import { RESOLVED_CONTEXT_ID } from '../itemQueries';
 import { getTurnPage } from '../turns';
 import { createSnippet, type Snippet } from './snippets';
 import { foldText, formatLikePatterns, formatMatchQuery, isIndexable, parseTerms } from './terms';
@@ -89,7 +89,7 @@ function findMatches(
   );
 }
 
-/** Returns the snippet of the turn with the most terms, on the first page that has the main term. */
+/** Returns the snippet of the turn with the most terms, or null if no turn has any. */
 async function findTurnSnippet(
   sql: SqlExecutor,
   itemId: string,
