@@ -1,0 +1,118 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import {
+  AccessibilityInfo,
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+
+import type { QuestionRequest } from '../../api/ask';
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import { UserBubble } from '../../components/UserBubble';
+import type { Exchange } from '../../hooks/ask/useConversation';
+import { spacing } from '../../theme';
+import { Answer } from './Answer';
+import { ExchangeNotice } from './ExchangeNotice';
+import { formatQuestion } from './presets';
+
+const NEAR_BOTTOM_DISTANCE = 80;
+
+interface ExchangeListProps {
+  exchanges: Exchange[];
+  onRetry: (exchange: Exchange) => void;
+  onPreview: (request: QuestionRequest) => void;
+}
+
+export function ExchangeList({ exchanges, onRetry, onPreview }: ExchangeListProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isNearBottomRef = useRef(true);
+  const revealedAskIdRef = useRef<string | null>(null);
+  const lastExchange = exchanges.at(-1);
+  const status = lastExchange?.status;
+
+  useEffect(() => {
+    if (status === 'streaming') AccessibilityInfo.announceForAccessibility('Writing the answer');
+    if (status === 'answered') AccessibilityInfo.announceForAccessibility('The answer is ready');
+  }, [status]);
+
+  function trackPosition({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    isNearBottomRef.current = distance < NEAR_BOTTOM_DISTANCE;
+  }
+
+  /** Following stops before the sources are added, which would push the answer out of view. */
+  function followStream(): void {
+    if (status !== 'answered' && isNearBottomRef.current) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
+  function revealLastExchange({ askId }: Exchange, offsetY: number): void {
+    if (askId !== lastExchange?.askId || askId === revealedAskIdRef.current) return;
+    revealedAskIdRef.current = askId;
+    isNearBottomRef.current = true;
+    scrollViewRef.current?.scrollTo({ y: offsetY - spacing.sm, animated: false });
+  }
+
+  function renderResponse(exchange: Exchange): ReactElement | null {
+    if (exchange.status === 'failed' || exchange.status === 'nothingFound') {
+      return (
+        <ExchangeNotice
+          exchange={exchange}
+          onRetry={() => onRetry(exchange)}
+          onPreview={() => onPreview(exchange.request)}
+        />
+      );
+    }
+    return exchange.text === '' ? null : <Answer exchange={exchange} />;
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      tabIndex={0}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={trackPosition}
+      onContentSizeChange={followStream}
+      contentContainerStyle={styles.content}
+    >
+      {exchanges.map((exchange) => (
+        <View
+          key={exchange.askId}
+          onLayout={({ nativeEvent }) => revealLastExchange(exchange, nativeEvent.layout.y)}
+          style={styles.exchange}
+        >
+          <UserBubble>
+            <Text selectable>{formatQuestion(exchange.request)}</Text>
+          </UserBubble>
+          {renderResponse(exchange)}
+          {exchange.status === 'streaming' && (
+            <View style={styles.progress}>
+              <Spinner label="Writing the answer" />
+              <Text variant="secondary" color="textSecondary">
+                {exchange.text === '' ? 'Reading your library…' : 'Writing…'}
+              </Text>
+            </View>
+          )}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  exchange: { gap: spacing.lg },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});
