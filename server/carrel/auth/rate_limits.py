@@ -32,7 +32,7 @@ def count_request(
     """Count one request for key, and raise RateLimitedError if that exceeds limit in window."""
     is_expired = RateLimitCounter.expires_at <= func.now()
     window_end = func.now() + window
-    request_count, retry_after = db_session.execute(
+    request_count, expires_at, now = db_session.execute(
         insert(RateLimitCounter)
         .values(key_hash=hash_value(key, settings=settings), request_count=1, expires_at=window_end)
         .on_conflict_do_update(
@@ -42,10 +42,10 @@ def count_request(
                 "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
             },
         )
-        .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at - func.now())
+        .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at, func.now())
     ).one()
     if request_count > limit:
-        raise RateLimitedError(limit=limit, retry_after=retry_after)
+        raise RateLimitedError(limit=limit, retry_after=expires_at - now)
 
 
 def get_client_network(host: str) -> str:

@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator
 from typing import Annotated, Literal
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter, Depends, Path, Request
 from fastapi.responses import HTMLResponse
 
 from carrel.auth.apple_sign_in import AppleKeys, find_or_create_apple_user, verify_identity_token
@@ -129,9 +129,11 @@ def get_auth_sessions(caller: AppCaller, db_session: DbSession) -> list[AuthSess
     return list_auth_sessions(db_session, caller=caller)
 
 
-@router.delete("/sessions/{auth_session_id}", status_code=204)
+@router.delete("/sessions/{id}", status_code=204)
 def delete_auth_session(
-    auth_session_id: UUID | Literal["current"], caller: AnyCaller, db_session: DbSession
+    auth_session_id: Annotated[UUID | Literal["current"], Path(alias="id")],
+    caller: AnyCaller,
+    db_session: DbSession,
 ) -> None:
     revoked_id = caller.auth_session.id if auth_session_id == "current" else auth_session_id
     revoke_auth_session(db_session, caller=caller, auth_session_id=revoked_id)
