@@ -1,11 +1,16 @@
 import type { AudioPlayer } from '../../src/services/voice/audioPlayer';
+import { fetchUnlessOffline } from '../browser/network';
+import { useDevControls, type DevControls } from '../controls';
 import { createMemoryAudioFiles, type MemoryAudioFiles } from './memoryAudioFiles';
 import { createScriptedVoiceServices, type ScriptedVoiceServices } from './scriptedVoiceServices';
+
+const FREE_BYTES = { free: Infinity, low: 10_000_000, full: 0 };
 
 /** Cache Storage keeps the files across a reload, which stands in for a restart of the app. */
 function createBrowserAudioFiles(): MemoryAudioFiles {
   const openedCache = caches.open('audio');
   return createMemoryAudioFiles({
+    fetch: fetchUnlessOffline,
     async load() {
       const cache = await openedCache;
       const files: [string, Uint8Array<ArrayBuffer>][] = [];
@@ -59,5 +64,16 @@ function createBrowserPlayer(files: MemoryAudioFiles): AudioPlayer {
 
 export function createBrowserVoiceServices(): ScriptedVoiceServices {
   const files = createBrowserAudioFiles();
-  return createScriptedVoiceServices(files, createBrowserPlayer(files));
+  const voice = createScriptedVoiceServices(files, createBrowserPlayer(files));
+
+  function applyControls({ microphone, speech, storage }: DevControls): void {
+    voice.isMicrophoneGranted = microphone !== 'denied';
+    voice.recognitionProblem = speech === 'granted' ? null : speech;
+    files.freeBytes = FREE_BYTES[storage];
+    if (microphone === 'inCall') voice.simulateCall();
+  }
+
+  applyControls(useDevControls.getState());
+  useDevControls.subscribe(applyControls);
+  return voice;
 }

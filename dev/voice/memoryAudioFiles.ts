@@ -6,7 +6,7 @@ export interface MemoryAudioFiles extends AudioFileStore {
 }
 
 interface MemoryAudioFilesOptions {
-  fetch?: typeof globalThis.fetch;
+  fetch?: (url: string, request: RequestInit) => Promise<Response>;
   /** Resolves to the files that exist at the start. */
   load?: () => Promise<[string, Uint8Array<ArrayBuffer>][]>;
   /** Receives each change. `bytes` is null for a deletion. */

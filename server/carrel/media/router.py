@@ -2,19 +2,16 @@ from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from anyio import from_thread
 from fastapi import APIRouter, Depends, Path, Request
 from fastapi.responses import FileResponse
 from starlette.datastructures import UploadFile
-from starlette.requests import ClientDisconnect
 
-from carrel.auth.dependencies import BearerCredentials, get_app_user, get_caller
+from carrel.auth.dependencies import DetachedUser
 from carrel.database import SessionFactory
 from carrel.errors import NotFoundError
 from carrel.limits import MAX_RECORDING_BYTES
 from carrel.media.store import AppMediaStore
 from carrel.media.uploads import IncompleteUploadError, get_voice_note, store_recording
-from carrel.settings import AppSettings
 
 RECORDING_PATH = "/media/{audioKey}"
 WAV_MEDIA_TYPE = "audio/wav"
@@ -45,15 +42,10 @@ class RecordingKey:
 
 def authorize_recording(
     audio_key: Annotated[UUID, Path(alias="audioKey", description="The voice note's id")],
-    credentials: BearerCredentials,
-    settings: AppSettings,
+    user: DetachedUser,
     session_factory: SessionFactory,
 ) -> RecordingKey:
-    # CurrentUser keeps one of the few request sessions until the route returns, so slow uploads
-    # would stall every other route. This session closes before the body is read.
     with session_factory() as db_session:
-        caller = get_caller(credentials, db_session, settings)
-        user = from_thread.run(get_app_user, caller)
         note = get_voice_note(db_session, user_id=user.id, note_id=audio_key)
         return RecordingKey(user_id=note.user_id, note_id=note.id)
 
@@ -73,20 +65,17 @@ async def upload_recording(
     session_factory: SessionFactory,
     media_store: AppMediaStore,
 ) -> None:
-    try:
-        async with request.form(max_files=1, max_fields=0) as form:
-            file = form.get("file")
-            if not isinstance(file, UploadFile):
-                raise IncompleteUploadError("the body has no complete file part named file")
-            await store_recording(
-                file,
-                session_factory=session_factory,
-                media_store=media_store,
-                user_id=key.user_id,
-                note_id=key.note_id,
-            )
-    except ClientDisconnect as error:
-        raise IncompleteUploadError("the connection closed before the body ended") from error
+    async with request.form(max_files=1, max_fields=0) as form:
+        file = form.get("file")
+        if not isinstance(file, UploadFile):
+            raise IncompleteUploadError("the body has no complete file part named file")
+        await store_recording(
+            file,
+            session_factory=session_factory,
+            media_store=media_store,
+            user_id=key.user_id,
+            note_id=key.note_id,
+        )
 
 
 @router.get(
@@ -98,8 +87,4 @@ def download_recording(key: OwnRecording, media_store: AppMediaStore) -> FileRes
     path = media_store.find(user_id=key.user_id, note_id=key.note_id)
     if path is None:
         raise NotFoundError(f"audioKey={key.note_id} has no uploaded recording")
-    return FileResponse(
-        path,
-        media_type=WAV_MEDIA_TYPE,
-        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
-    )
+    return FileResponse(path, media_type=WAV_MEDIA_TYPE)

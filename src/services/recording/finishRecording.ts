@@ -1,5 +1,4 @@
 import { MAX_RECORDING_SECONDS } from '../../../common/limits';
-import type { AudioFileStore } from '../voice/audioFiles';
 import type { VoiceServices } from '../voice/voiceServices';
 import { getRecordingPaths, listAudioEntries, listSegmentPaths } from './audioPaths';
 import type { VoiceNoteStore } from './voiceNoteStore';
@@ -11,10 +10,6 @@ export interface RecordingDependencies {
   notes: VoiceNoteStore;
 }
 
-async function isMissing(files: AudioFileStore, path: string): Promise<boolean> {
-  return (await files.getSize(path)) === null;
-}
-
 /**
  * Joins a note's segments into its recording and saves the duration. The segments are deleted
  * last, so a failure or a crash at any step leaves a state that the next call completes.
@@ -24,7 +19,7 @@ export async function finishRecording(
   noteId: string,
 ): Promise<void> {
   const paths = getRecordingPaths(accountId, noteId);
-  if (await isMissing(files, paths.recording)) {
+  if ((await files.getSize(paths.recording)) === null) {
     const segmentPaths = await listSegmentPaths(files, paths);
     const ranges = await Promise.all(segmentPaths.map((path) => locateSamples(files, path)));
     const seconds = countSampleBytes(ranges) / BYTES_PER_SECOND;

@@ -19,6 +19,8 @@ export const DEFAULT_TITLE = 'Voice note';
 const UTTERANCE_GAP_MS = 1_500;
 const TITLE_WORD_COUNT = 7;
 const TITLE_LENGTH = 60;
+/** A full stop after a short word may end an abbreviation, and a first word is too little. */
+const SENTENCE_END = /( \S{4,})[.?!] .*/;
 /** Chinese, Japanese and Thai put no spaces between words. */
 const UNSPACED_CHARACTERS = '\\u0e00-\\u0e7f\\u3000-\\u30ff\\u3400-\\u9fff\\uff00-\\uffef';
 const UNSPACED_PAIR = new RegExp(`^[${UNSPACED_CHARACTERS}]{2}$`);
@@ -76,9 +78,7 @@ export function applyResult(
 /** The first words of text, or its first sentence if that is shorter. */
 export function createTitle(text: string): string {
   const firstWords = text.trim().split(/\s+/, TITLE_WORD_COUNT).join(' ');
-  const firstSentence = firstWords
-    .replace(/(\S+ \S+ \S+?)[.?!] .*/, '$1')
-    .replace(/[。？！].*/, '');
+  const firstSentence = firstWords.replace(SENTENCE_END, '$1').replace(/[。？！].*/, '');
   const title = truncateText(firstSentence, TITLE_LENGTH).replace(/[\s.,;:，、]+$/, '');
   return title === '' ? DEFAULT_TITLE : title.charAt(0).toUpperCase() + title.slice(1);
 }
