@@ -10,6 +10,7 @@ from carrel.accounts.users import create_user
 from carrel.app import create_app
 from carrel.auth.models import AuthScope
 from carrel.auth.tokens import issue_token
+from carrel.media.store import MediaStore
 from carrel.services import Services
 from carrel.settings import Settings
 from dev.server.apple import APPLE_CLIENT_ID, StandInApple
@@ -120,3 +121,8 @@ def extension_client(create_client, user):
 @pytest.fixture
 def other_client(create_client, add_user):
     return create_client(add_user())
+
+
+@pytest.fixture
+def media_store(settings):
+    return MediaStore(settings.media_directory)
