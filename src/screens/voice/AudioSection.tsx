@@ -7,10 +7,9 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useLocalAudio } from '../../hooks/voice/useLocalAudio';
 import { usePendingUpload } from '../../hooks/voice/useUploads';
-import { showSnackbar } from '../../stores/snackbarStore';
+import { showError } from '../../stores/snackbarStore';
 import { spacing } from '../../theme';
 import { formatTime } from '../../utils/dates';
-import { getErrorText } from '../../utils/errorText';
 import { AudioPlayerCard } from './AudioPlayerCard';
 
 interface AudioSectionProps {
@@ -67,7 +66,7 @@ function UploadState({ note, isDownloadNeeded }: UploadStateProps): ReactElement
         message={`Upload failed. Carrel tries again at ${formatTime(upload.nextAttemptAt)}.`}
         action={{
           label: 'Retry',
-          onPress: () => upload.retry().catch((error) => showSnackbar(getErrorText(error))),
+          onPress: () => upload.retry().catch(showError),
         }}
       />
     );
@@ -87,7 +86,7 @@ function UploadState({ note, isDownloadNeeded }: UploadStateProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginTop: spacing.sm },
+  section: { gap: spacing.sm },
   uploadState: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 2 },
   uploadText: { flexShrink: 1 },
 });

@@ -12,9 +12,8 @@ import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useRecordingSession, useRecordingState } from '../../hooks/voice/useRecorder';
 import { useRootNavigation } from '../../navigation/detailNavigation';
 import type { RootParamList } from '../../navigation/routes';
-import { showSnackbar } from '../../stores/snackbarStore';
+import { showError, showSnackbar } from '../../stores/snackbarStore';
 import { spacing } from '../../theme';
-import { getErrorText } from '../../utils/errorText';
 import { LiveTranscript } from './LiveTranscript';
 import { RecorderControls } from './RecorderControls';
 import { RecorderMeter } from './RecorderMeter';
@@ -74,9 +73,7 @@ export function RecorderScreen(props: RootParamList['Recorder']): ReactElement {
         <View style={styles.context}>
           <ContextChip
             contextId={contextId}
-            onChange={(id) =>
-              session.setContext(id).catch((error) => showSnackbar(getErrorText(error)))
-            }
+            onChange={(id) => session.setContext(id).catch(showError)}
           />
         </View>
       }
