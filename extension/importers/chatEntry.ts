@@ -8,6 +8,7 @@ import type { ImportEntry, ImportFormat, ParseOptions, SkipReason } from './type
 export type ChatFormat = Exclude<ImportFormat, 'bookmarks' | 'onetab'>;
 
 const PROMPT_TITLE_LENGTH = 80;
+const ATTACHMENT_LINE = /^\[Attachment: .*\]$/gm;
 
 export function createSkippedEntry(
   format: ImportFormat | null,
@@ -26,7 +27,8 @@ function findSkipReason({ conversationId, isTemporary, turns }: Conversation): S
 }
 
 function createPromptTitle({ turns }: Conversation): string {
-  const prompt = formatTitle(turns.find(({ role }) => role === 'user')?.markdown ?? '');
+  const markdown = turns.find(({ role }) => role === 'user')?.markdown ?? '';
+  const prompt = formatTitle(markdown.replace(ATTACHMENT_LINE, ''));
   const title = truncateText(prompt, PROMPT_TITLE_LENGTH);
   return title === prompt ? title : `${title.trimEnd()}…`;
 }

@@ -25,6 +25,9 @@ export const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
   unsupportedUrl: 'Not a web address',
   duplicate: 'In the file more than once',
   truncatedFile: 'The file ends too early, so the rest of it is missing',
+  inTrash: 'You deleted it in Carrel',
+  overLimit: 'No room on the free plan',
+  refused: 'Carrel could not store it',
   damagedFile: 'The file is damaged, so the rest of it is missing',
 };
 

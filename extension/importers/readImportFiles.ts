@@ -3,6 +3,7 @@ import { extractEntry, type FileEntry, isZipFile, openArchive, readEntryBytes } 
 import { createSkippedEntry } from './chatEntry';
 import { ImportError, type ImportErrorCode } from './errors';
 import { readTextFile } from './textFile';
+import { iterateInTimeSlices } from './timeSlices';
 import type { ImportEntry, ParseOptions, SkipReason } from './types';
 
 const READ_CHUNK_BYTES = 512 * 1024;
@@ -155,7 +156,7 @@ export async function* readImportFiles(
 
   const updateTimes = new Map<string, string>();
   let entryCount = 0;
-  for await (const entry of readSources(sources)) {
+  for await (const entry of iterateInTimeSlices(readSources(sources))) {
     options.signal?.throwIfAborted();
     entryCount += 1;
     if ('skipped' in entry) {

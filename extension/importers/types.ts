@@ -14,7 +14,10 @@ export type SkipReason =
   | 'unsupportedUrl'
   | 'duplicate'
   | 'truncatedFile'
-  | 'damagedFile';
+  | 'damagedFile'
+  | 'inTrash'
+  | 'overLimit'
+  | 'refused';
 
 export interface SkippedRecord {
   reason: SkipReason;

@@ -46,7 +46,7 @@ export const claudeReader: SiteReader = {
       user: { message: '[data-testid="user-message"]' },
       assistant: {
         message: '[data-testid="assistant-message"], [data-is-streaming]',
-        body: '.standard-markdown',
+        body: '.standard-markdown, .font-claude-message',
       },
       streaming: '[data-is-streaming="true"]',
       code: { block: '[class*="group/copy"]' },

@@ -114,7 +114,8 @@ export const deepSeekReader: SiteReader = {
       streaming: '[data-virtual-list-item-key]:last-child > .ds-message:last-child',
       code: { block: '.md-code-block', language: '.md-code-block-banner-wrap' },
       // The first span of a citation holds an invisible dash.
-      excluded: '.ds-think-content, .ds-markdown-cite > :first-child:not(:last-child)',
+      excluded:
+        '.ds-think-content, [role="tablist"], .ds-markdown-cite > :first-child:not(:last-child)',
     },
   ],
 };

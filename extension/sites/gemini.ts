@@ -2,7 +2,7 @@ import type { Turn } from '../../common/api/types';
 import { keepVisibleTurns } from './chat';
 import { getArray, getString, getTime, getValue, parseEmbeddedJson } from './json';
 import { formatSourceList, joinBlocks, transformProse } from './markdown';
-import { readPageTitle } from './pageMetadata';
+import { removeSiteName } from './pageMetadata';
 import { requestSite } from './requests';
 import type { PageAccess, SiteReader } from './types';
 
@@ -119,12 +119,11 @@ export const geminiReader: SiteReader = {
     `https://gemini.google.com/app/${encodeURIComponent(conversationId)}`,
 
   async fetchConversation(conversationId, page) {
-    // The response has no title. It is read first, since the user can navigate during the request.
-    const title = readPageTitle(page.document);
     const exchanges = await fetchExchanges(conversationId, page);
     return {
       conversationId,
-      title,
+      // The response has no title.
+      title: removeSiteName(page.title),
       createdAt: null,
       updatedAt: null,
       modelLabel: getString(exchanges.at(-1), 3, 21),

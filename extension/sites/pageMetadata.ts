@@ -12,6 +12,6 @@ export function createIdGetter(
   };
 }
 
-export function readPageTitle(document: Document): string {
-  return document.title.replace(SITE_NAME_IN_TITLE, '');
+export function removeSiteName(pageTitle: string): string {
+  return pageTitle.replace(SITE_NAME_IN_TITLE, '');
 }

@@ -1,6 +1,6 @@
 import type { Chat } from '../../common/api/types';
 import { createChat } from './chat';
-import { readPageTitle } from './pageMetadata';
+import { removeSiteName } from './pageMetadata';
 import { readPageTurns } from './pageReader';
 import { SiteRequestError } from './requests';
 import type { Conversation, PageAccess, SiteReader } from './types';
@@ -40,7 +40,7 @@ function createCapturedChat(
 function readPageConversation({ reader, conversationId, page }: ReadRequest): Conversation {
   return {
     conversationId,
-    title: readPageTitle(page.document),
+    title: removeSiteName(page.title),
     createdAt: null,
     updatedAt: null,
     modelLabel: null,

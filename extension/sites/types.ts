@@ -14,6 +14,8 @@ export interface Conversation {
 /** The parts of a chat page that a reader may use. */
 export interface PageAccess {
   url: URL;
+  /** The document's title while url was open. */
+  title: string;
   document: Document;
   fetch: (url: string, options: RequestInit) => Promise<Response>;
   getStoredValue: (key: string) => string | null;
