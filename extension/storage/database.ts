@@ -18,16 +18,16 @@ export type StoredItem = Chat | Bookmark | TabSession;
 export interface QueuedEntry extends OutboxEntry {
   /** Names the entry in the popup. */
   title: string;
-  /** The tabs or the bookmark that the mutation saves. */
-  urls: string[];
+  /** The tabs that the mutation saves. */
+  tabUrls: string[];
+  bookmarkUrl: string | null;
 }
 
 /** What this browser last read of a chat. */
 export interface CaptureRecord {
   chatId: string;
-  site: ChatSite;
-  /** Of the last queued content. Null makes the next capture count as changed. */
-  contentHash: string | null;
+  /** Of the last queued content. */
+  contentHash: string;
   turnCount: number;
   capturedAt: string;
 }

@@ -13,19 +13,18 @@ export function stripChatText(chat: CapturedChat): CapturedChat {
   return { ...chat, turns: [], modelLabel: null, fullTextStored: false, isPartial: false };
 }
 
-function listSavedUrls(mutation: Mutation): string[] {
-  const content = 'item' in mutation ? mutation.item : mutation;
-  if ('tabs' in content) return content.tabs.map((tab) => tab.url);
-  return 'normUrl' in content ? [content.url] : [];
-}
-
 export async function addEntry(
   transaction: Transaction,
   mutation: Mutation,
   title: string,
 ): Promise<void> {
-  const entry = { ...createOutboxEntry(mutation), title, urls: listSavedUrls(mutation) };
-  await transaction.objectStore('outbox').add(entry);
+  const content = 'item' in mutation ? mutation.item : mutation;
+  await transaction.objectStore('outbox').add({
+    ...createOutboxEntry(mutation),
+    title,
+    tabUrls: 'tabs' in content ? content.tabs.map((tab) => tab.url) : [],
+    bookmarkUrl: 'normUrl' in content ? content.url : null,
+  });
   await transaction.objectStore('mutations').add(mutation);
 }
 

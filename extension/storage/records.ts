@@ -19,6 +19,8 @@ export async function saveItem(transaction: Transaction, item: Item): Promise<vo
     await items.put({ ...item, tabs: item.tabs.map((tab) => ({ ...tab, faviconDataUrl: null })) });
   } else if (item.type === 'chat') {
     await items.put({ ...item, turns: [] });
+    // The server ignores captures of a deleted chat, so after a restore it must count as changed.
+    if (item.deletedAt) await transaction.objectStore('captures').delete(item.id);
   } else if (item.type === 'bookmark') {
     await items.put(item);
   }

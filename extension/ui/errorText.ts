@@ -7,7 +7,11 @@ const ERROR_TEXTS: Record<string, string> = {
   invalid_code: 'That code is wrong or has expired. Get a new one in the app.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   too_many_tabs: 'A session holds up to 2,000 tabs. Save these as a new session, or untick some.',
-  no_tabs: 'Those tabs are no longer open.',
+  note_too_long: 'A session’s note holds up to 500 characters. Shorten it and try again.',
+  storage_unconfirmed:
+    'Carrel can’t be reached to check that these are saved, so nothing was closed.',
+  unauthorized: 'This browser is no longer connected to Carrel. Connect it again.',
+  no_tabs: 'Tick at least one tab.',
   session_not_found: 'That session has been deleted.',
 };
 

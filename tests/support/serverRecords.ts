@@ -1,0 +1,78 @@
+/** Reads and writes an account's records directly on the server, as another device would. */
+import { randomUUID } from 'node:crypto';
+
+import type { ApiClient } from '../../common/api/client';
+import type { Item, TabSession } from '../../common/api/types';
+import { FREE_ITEM_LIMIT } from '../../common/limits';
+import { pullPage, pushMutations } from '../../common/sync/requests';
+import { createTabs } from '../../common/sync/tabs';
+import type { MutationContent } from '../../src/database/actions/writer';
+import { buildNote } from './records';
+
+const REQUEST_OPTIONS = { timeout: 120_000 };
+
+export function pushContents(api: ApiClient, contents: MutationContent[]) {
+  const updatedAt = new Date().toISOString();
+  const mutations = contents.map((content) => ({
+    ...content,
+    mutationId: randomUUID(),
+    updatedAt,
+  }));
+  return pushMutations(api, mutations, REQUEST_OPTIONS);
+}
+
+/** Returns the live items of one type, in the order of their last change. */
+export async function pullItems<Type extends Item['type']>(api: ApiClient, type: Type) {
+  const items: Item[] = [];
+  let page = { cursor: 0, hasMore: true, items: [] as Item[] };
+  while (page.hasMore) {
+    page = await pullPage(api, page.cursor, REQUEST_OPTIONS);
+    items.push(...page.items);
+  }
+  return items.filter(
+    (item): item is Extract<Item, { type: Type }> => item.type === type && !item.deletedAt,
+  );
+}
+
+export async function pushTabSession(
+  api: ApiClient,
+  urls: string[],
+  fields: Partial<TabSession> = {},
+) {
+  const now = new Date().toISOString();
+  const item: TabSession = {
+    id: randomUUID(),
+    type: 'session',
+    title: 'Research',
+    contextId: null,
+    createdAt: now,
+    updatedAt: now,
+    deletedAt: null,
+    note: '',
+    source: 'extension',
+    weekKey: null,
+    tabs: createTabs(
+      urls.map((url) => ({ url })),
+      randomUUID,
+    ),
+    ...fields,
+  };
+  await pushContents(api, [{ kind: 'createItem', item }]);
+  return item;
+}
+
+export async function pushContext(api: ApiClient, name: string, colour = '#6BA3D9') {
+  const updatedAt = new Date().toISOString();
+  const context = { id: randomUUID(), name, colour, isExcludedFromAi: false, updatedAt };
+  await pushContents(api, [{ kind: 'createContext', context }]);
+  return context;
+}
+
+/** Fills an empty free account to its item limit. */
+export async function fillFreeAccount(api: ApiClient) {
+  const notes = Array.from({ length: FREE_ITEM_LIMIT }, () => buildNote());
+  await pushContents(
+    api,
+    notes.map((item) => ({ kind: 'createItem', item })),
+  );
+}
