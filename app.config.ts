@@ -38,6 +38,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    '@bacons/apple-targets',
     'expo-apple-authentication',
     'expo-sqlite',
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
