@@ -8,6 +8,7 @@ import { formatTitle } from '../sites/chat';
 import { createContentId } from '../sites/ids';
 import { getTime } from '../sites/json';
 import { createSkippedEntry } from './chatEntry';
+import { limitRecordLength } from './recordLimit';
 import type { ImportEntry, ParseOptions } from './types';
 
 interface Link {
@@ -55,6 +56,7 @@ export async function* readBookmarks(
   const entries: ImportEntry[] = [];
   let link: Link | null = null;
   let field: 'title' | 'description' | null = null;
+  let linkCount = 0;
   let openListCount = 0;
 
   function finishLink(): void {
@@ -72,6 +74,7 @@ export async function* readBookmarks(
       if (isBookmark) {
         link = { attributes, title: '', description: '' };
         field = 'title';
+        linkCount += 1;
       }
     },
     ontext(text) {
@@ -86,7 +89,7 @@ export async function* readBookmarks(
     },
   });
 
-  for await (const chunk of chunks) {
+  for await (const chunk of limitRecordLength(chunks, () => linkCount)) {
     parser.write(chunk);
     yield* entries.splice(0);
   }

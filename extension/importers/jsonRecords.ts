@@ -1,9 +1,9 @@
 import { JSONParser, TokenType } from '@streamparser/json';
 
 import { ImportError } from './errors';
+import { limitRecordLength } from './recordLimit';
 
-/** Bounds on what one record may hold in memory. A real record stays far below both. */
-const MAX_RECORD_LENGTH = 64 * 2 ** 20;
+/** Each level takes far more memory than the one character that opens it. */
 const MAX_NESTING_DEPTH = 200;
 
 export interface JsonRecord {
@@ -34,24 +34,23 @@ export async function* readJsonRecords(
     paths: ['$', rootType === 'array' ? '$.*' : '$.conversations.*'],
   });
   const records: JsonRecord[] = [];
+  let recordCount = 0;
   let isComplete = false;
   limitNestingDepth(parser);
   parser.onValue = ({ value, parent, stack }) => {
     const isRoot = stack.length === 0;
     isComplete = isRoot;
+    recordCount += 1;
     if (!isRoot || rootType === 'object') records.push({ value, isRoot });
     if (Array.isArray(parent)) parent.pop();
   };
 
-  let recordLength = 0;
-  for await (const chunk of chunks) {
+  for await (const chunk of limitRecordLength(chunks, () => recordCount)) {
     try {
       parser.write(chunk);
     } catch (error) {
       throw new ImportError('damaged', { cause: error });
     }
-    recordLength = records.length > 0 ? 0 : recordLength + chunk.length;
-    if (recordLength > MAX_RECORD_LENGTH) throw new ImportError('recordTooLarge');
     yield* records.splice(0);
   }
   if (!isComplete) throw new ImportError('truncated');

@@ -5,21 +5,21 @@ import { truncateText } from '../../common/text';
 import { getDisplayHost, sanitizeWebUrl } from '../../common/url';
 import { createContentId } from '../sites/ids';
 import { createSkippedEntry } from './chatEntry';
-import { ImportError } from './errors';
+import { limitRecordLength } from './recordLimit';
 import type { ImportEntry, ParseOptions } from './types';
 
-const MAX_LINE_LENGTH = 16 * 2 ** 20;
 const FIRST_TAB_TITLE_LENGTH = 80;
 /** Only the first separator counts, because titles contain it too. */
 const SEPARATOR = /\s\|(?:\s|$)/;
 
 async function* readLines(chunks: AsyncIterable<string>): AsyncGenerator<string> {
   let remainder = '';
-  for await (const chunk of chunks) {
+  let lineCount = 0;
+  for await (const chunk of limitRecordLength(chunks, () => lineCount)) {
     const lines = chunk.split('\n');
     lines[0] = remainder + lines[0];
     remainder = lines.pop() ?? '';
-    if (remainder.length > MAX_LINE_LENGTH) throw new ImportError('recordTooLarge');
+    lineCount += lines.length;
     yield* lines;
   }
   yield remainder;

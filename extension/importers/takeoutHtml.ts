@@ -3,6 +3,7 @@ import { DomHandler, DomUtils, Parser } from 'htmlparser2';
 
 import { createSkippedEntry } from './chatEntry';
 import { type Activity, createTakeoutEntries } from './geminiTakeout';
+import { limitRecordLength } from './recordLimit';
 import { isTakeoutDate, parseTakeoutDate } from './takeoutDate';
 import type { ImportEntry, ParseOptions } from './types';
 
@@ -76,7 +77,7 @@ export async function* readTakeoutHtml(
     DomUtils.removeElement(element);
   });
   const parser = new Parser(handler);
-  for await (const chunk of chunks) parser.write(chunk);
+  for await (const chunk of limitRecordLength(chunks, () => activities.length)) parser.write(chunk);
 
   // The parser is not ended, so a record that the file cuts off stays open in the tree.
   const isTruncated = DomUtils.existsOne((element) => hasClass(element, 'outer-cell'), handler.dom);

@@ -1,0 +1,160 @@
+import { expect, test } from 'vitest';
+
+import { SITE_READERS } from '.';
+import { createChatGptEndpoint, renderMessages } from '../../tests/fixtures/chatSites';
+import { buildChatGptConversation, PRICING_CHAT } from '../../tests/fixtures/conversations';
+import { createSitePage } from '../../tests/fixtures/sitePage';
+import { ChatWatcher } from './chatWatcher';
+
+const STOP_BUTTON = '<form data-chatgpt-composer><button aria-label="Stop"></button></form>';
+const CONTINUED_MESSAGES = [...PRICING_CHAT.messages, 'And support?', 'Include it.'];
+
+function watchChat({ isEnabled = true } = {}) {
+  const site = { response: buildChatGptConversation(PRICING_CHAT), readCount: 0 };
+  const { window, getPage, requestedPaths } = createSitePage(
+    `https://chatgpt.com/c/${PRICING_CHAT.id}`,
+    {
+      html: renderMessages('chatgpt', PRICING_CHAT.messages),
+      endpoint: createChatGptEndpoint(() => {
+        site.readCount += 1;
+        return site.response;
+      }),
+    },
+  );
+  const chats = [];
+  const failures = [];
+  let time = 0;
+  const watcher = new ChatWatcher({
+    reader: SITE_READERS.chatgpt,
+    getPage,
+    getTime: () => time,
+    target: {
+      canCapture: async () => isEnabled,
+      reportCapture: async ({ chat }) => void chats.push(chat),
+      reportCaptureFailure: async (failure) => void failures.push(failure),
+    },
+  });
+
+  async function runFor(seconds) {
+    for (let second = 0; second < seconds; second += 1) {
+      time += 1000;
+      await watcher.checkPage();
+    }
+  }
+  function showMessages(messages, extraHtml = '') {
+    window.document.querySelector('main').innerHTML =
+      renderMessages('chatgpt', messages) + extraHtml;
+  }
+  function continueChat(extraHtml) {
+    site.response = buildChatGptConversation({ ...PRICING_CHAT, messages: CONTINUED_MESSAGES });
+    showMessages(CONTINUED_MESSAGES, extraHtml);
+  }
+  const navigate = (path) => window.history.pushState(null, '', path);
+  return {
+    site,
+    watcher,
+    chats,
+    failures,
+    requestedPaths,
+    runFor,
+    showMessages,
+    continueChat,
+    navigate,
+  };
+}
+
+test('an open chat that does not change is read once', async () => {
+  const { site, runFor } = watchChat();
+
+  await runFor(120);
+
+  expect(site.readCount).toBe(1);
+});
+
+test('no site request is made while capture is not allowed', async () => {
+  const { requestedPaths, runFor } = watchChat({ isEnabled: false });
+
+  await runFor(10);
+
+  expect(requestedPaths).toEqual([]);
+});
+
+test('an answer is read when it finishes, and not while it streams', async () => {
+  const { chats, runFor, continueChat } = watchChat();
+  await runFor(5);
+
+  continueChat(STOP_BUTTON);
+  await runFor(30);
+  const chatCountWhileStreaming = chats.length;
+  continueChat();
+  await runFor(2);
+
+  expect([chatCountWhileStreaming, chats.at(-1).turns.length]).toEqual([1, 6]);
+});
+
+test('two minutes of scrolling cause few reads and no second report', async () => {
+  const { site, chats, runFor, showMessages } = watchChat();
+
+  for (let step = 0; step < 60; step += 1) {
+    showMessages(['Question', `Answer ${step}`]);
+    await runFor(2);
+  }
+
+  expect(site.readCount).toBeLessThanOrEqual(7);
+  expect(chats).toHaveLength(1);
+});
+
+test('an answer that arrives just before the user leaves is still saved', async () => {
+  const { chats, runFor, continueChat, navigate } = watchChat();
+  await runFor(5);
+
+  continueChat();
+  await runFor(1);
+  navigate('/');
+  await runFor(1);
+
+  expect(chats.at(-1).turns).toHaveLength(6);
+});
+
+test("the previous chat's messages are not saved under the next chat's id", async () => {
+  const { site, chats, runFor, navigate } = watchChat();
+  await runFor(5);
+
+  site.response = undefined;
+  navigate('/c/next');
+  await runFor(10);
+
+  expect(chats.map(({ conversationId }) => conversationId)).toEqual([PRICING_CHAT.id]);
+});
+
+test('after a 429 the chat is read again only when Retry-After has passed', async () => {
+  const { site, runFor } = watchChat();
+  site.response = new Response(null, { status: 429, headers: { 'Retry-After': '90' } });
+
+  await runFor(90);
+  const readCountBeforeDeadline = site.readCount;
+  await runFor(5);
+
+  expect([readCountBeforeDeadline, site.readCount]).toEqual([1, 2]);
+});
+
+test('a temporary chat is not read from the page when its JSON later fails', async () => {
+  const { site, chats, runFor, showMessages } = watchChat();
+  site.response.is_temporary_chat = true;
+  await runFor(5);
+
+  site.response = undefined;
+  showMessages(CONTINUED_MESSAGES);
+  await runFor(30);
+
+  expect(chats).toEqual([]);
+});
+
+test('the user can save an unchanged chat again', async () => {
+  const { watcher, chats, runFor } = watchChat();
+  await runFor(5);
+
+  await watcher.captureNow();
+
+  expect(chats).toHaveLength(2);
+});
