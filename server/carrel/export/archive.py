@@ -9,10 +9,10 @@ from pydantic import TypeAdapter
 from carrel.accounts.schemas import Account
 from carrel.export import markdown
 from carrel.export.file_names import FileNames
-from carrel.export.library_reader import LibraryReader
+from carrel.export.library_reader import ExportedContext, LibraryReader
 from carrel.export.zip_stream import CHUNK_BYTES, ArchiveFile
 from carrel.library.models import ItemType
-from carrel.library.schemas import ContextRecord, ItemRecord
+from carrel.library.schemas import ItemRecord
 from carrel.media.store import MediaStore
 
 ITEM_ADAPTER: TypeAdapter[ItemRecord] = TypeAdapter(ItemRecord)
@@ -29,7 +29,7 @@ def generate_files(
     reader: LibraryReader,
     *,
     account: Account | None,
-    contexts: list[ContextRecord],
+    contexts: list[ExportedContext],
     media_store: MediaStore,
 ) -> Iterator[ArchiveFile]:
     library_json = generate_library_json(reader, account=account, contexts=contexts)
@@ -60,10 +60,10 @@ def generate_files(
 
 
 def generate_library_json(
-    reader: LibraryReader, *, account: Account | None, contexts: list[ContextRecord]
+    reader: LibraryReader, *, account: Account | None, contexts: list[ExportedContext]
 ) -> Iterator[str]:
     yield f'{{"account": {account.model_dump_json() if account else "null"},\n"contexts": '
-    yield from generate_json_array(context.model_dump_json() for context in contexts)
+    yield from generate_json_array(context.record_json for context in contexts)
     yield ',\n"items": '
     yield from generate_json_array(reader.read_items())
     yield ',\n"askQueries": '

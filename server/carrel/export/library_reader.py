@@ -14,10 +14,16 @@ from carrel.ask.models import AskQuery
 from carrel.ask.schemas import AskQueryRecord
 from carrel.library.models import Context, Item
 from carrel.library.paging import MAX_PAGE_ROW_COUNT, count_page_rows
-from carrel.library.records import ITEM_JSON
-from carrel.library.schemas import ContextRecord
+from carrel.library.records import CONTEXT_JSON, ITEM_JSON
 
 ANSWER_PAGE_ROW_COUNT = 100
+
+
+@dataclass(frozen=True)
+class ExportedContext:
+    id: UUID
+    name: str
+    record_json: str
 
 
 @dataclass(frozen=True)
@@ -27,13 +33,15 @@ class LibraryReader:
     # None reads the whole account, Trash included.
     context_id: UUID | None
 
-    def read_contexts(self) -> list[ContextRecord]:
-        query = select(Context).where(Context.user_id == self.user_id, Context.deleted_at.is_(None))
+    def read_contexts(self) -> list[ExportedContext]:
+        query = select(Context.id, Context.name, CONTEXT_JSON).where(
+            Context.user_id == self.user_id, Context.deleted_at.is_(None)
+        )
         if self.context_id is not None:
             query = query.where(Context.id == self.context_id)
         with self.session_factory() as db_session:
-            contexts = db_session.scalars(query.order_by(Context.name))
-            return [ContextRecord.model_validate(context) for context in contexts]
+            rows = db_session.execute(query.order_by(Context.name))
+            return [ExportedContext(*row) for row in rows]
 
     def read_items(self) -> Iterator[str]:
         """Yield each item as JSON."""

@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy.orm import Session
 
 from carrel.accounts.models import User
+from carrel.library.fields import get_server_time
 from carrel.library.models import Item, ItemType, Note, Tombstone
 from carrel.search.index import index_item
 from carrel.sync.conflict_copies import save_losing_text
@@ -61,6 +62,9 @@ def update_item(db_session: Session, *, user: User, mutation: UpdateItem) -> Out
         )
     if merge.changed_field_names:
         mark_edited(item, user=user, edited_at=mutation.updated_at)
+        if item.deleted_at is not None:
+            # The edit lost to the deletion, and gets the whole retention period in Trash.
+            item.deleted_at = get_server_time()
     if merge.changed_field_names - UNINDEXED_FIELDS:
         index_item(db_session, item=item)
     save_losing_text(

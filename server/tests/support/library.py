@@ -4,7 +4,7 @@ Keyword arguments are record fields in snake_case. Records are the API's camelCa
 """
 
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from pydantic.alias_generators import to_camel
 
@@ -219,3 +219,19 @@ def pull_items(client):
 def pull_item(client, item):
     """Return the server's current version of item."""
     return next(pulled for pulled in pull_items(client) if pulled["id"] == item["id"])
+
+
+def pull_conflict_copies(client):
+    return [item for item in pull_items(client) if item.get("conflictOfId")]
+
+
+def pull_live_contexts(client):
+    return [context for context in pull(client)["contexts"] if context["deletedAt"] is None]
+
+
+def create_recorded_voice_note(client, media_store, *, audio=b"RIFF audio", **fields):
+    """Create a voice note, and put its audio directly into media_store."""
+    voice_note = create_voice_note(client, **fields)
+    user_id = UUID(client.get("/account").json()["id"])
+    media_store.write(audio, user_id=user_id, note_id=UUID(voice_note["id"]))
+    return voice_note
