@@ -18,7 +18,7 @@ export interface Playback {
 }
 
 export interface AudioPlayer {
-  /** Opens a file of the AudioFileStore, paused at its start. */
+  /** Opens a file of the AudioFileStore, paused. A finish or a failure is its last status. */
   open(path: string, onStatus: (status: PlaybackStatus) => void): Promise<Playback>;
 }
 
@@ -28,14 +28,15 @@ export const expoAudioPlayer: AudioPlayer = {
   async open(path, onStatus) {
     const source = { uri: getAudioFile(path).uri };
     const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
-    const subscription = player.addListener('playbackStatusUpdate', (status) =>
+    const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      if (status.didJustFinish || status.error) subscription.remove();
       onStatus({
         isPlaying: status.playing,
         positionSec: status.currentTime,
         isFinished: status.didJustFinish,
         hasFailed: Boolean(status.error),
-      }),
-    );
+      });
+    });
     return {
       async play() {
         // Recording leaves the iOS audio session in a category that is silent or uses the headset.
@@ -47,7 +48,8 @@ export const expoAudioPlayer: AudioPlayer = {
         player.play();
       },
       pause: () => player.pause(),
-      seek: (positionSec) => player.seekTo(positionSec),
+      // The default tolerance on iOS is unlimited.
+      seek: (positionSec) => player.seekTo(positionSec, 0, 0),
       setRate: (rate) => player.setPlaybackRate(rate, 'high'),
       close() {
         subscription.remove();
