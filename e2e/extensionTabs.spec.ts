@@ -1,15 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import {
+  createUrls,
   fillFreeAccount,
   pullItems,
+  pullSessionUrls,
   pushContext,
   pushTabSession,
 } from '../tests/support/serverRecords';
 import { expect, test, type Extension } from './support/extension';
-import { pressButton, type TestAccount } from './support/fixtures';
+import { pressButton } from './support/fixtures';
 import {
-  createUrls,
   getTabRow,
   hideTabUrls,
   listTabUrls,
@@ -17,11 +18,6 @@ import {
   setServerReachable,
   startIconServer,
 } from './support/tabs';
-
-async function pullSessionUrls({ api }: TestAccount) {
-  const tabSessions = await pullItems(api, 'session');
-  return tabSessions.map(({ tabs }) => tabs.map((tab) => tab.url));
-}
 
 async function saveNewSession(extension: Extension, popup?: Page) {
   popup ??= await extension.openPage('popup.html');
@@ -59,7 +55,7 @@ test('check 3: only the two new tabs are added to the last session', async ({
   await pressButton(popup, 'Add new tabs to last session');
 
   await expect(popup.getByRole('heading', { name: '2 tabs saved' })).toBeVisible();
-  expect(await pullSessionUrls(account)).toEqual([createUrls(7)]);
+  expect(await pullSessionUrls(account.api)).toEqual([createUrls(7)]);
 });
 
 test('check 4: only the listed saved tabs close, and an unsaved tab stays open', async ({
@@ -113,7 +109,7 @@ test('T1: a similar page stays open, and one tap saves it', async ({
   await pressButton(popup, /^Similar page saved/);
 
   await expect(getTabRow(popup, 'deal/2')).toContainText('Already saved');
-  expect(await pullSessionUrls(account)).toEqual([[savedUrl, similarUrl]]);
+  expect(await pullSessionUrls(account.api)).toEqual([[savedUrl, similarUrl]]);
 });
 
 test('T2: a save while the server is unreachable is queued, and closing is not offered', async ({
@@ -156,7 +152,7 @@ test('T3: a listed tab that navigates before Confirm stays open', async ({ exten
   expect(await listTabUrls(extension)).toEqual(['https://site.example/elsewhere']);
 });
 
-// tests/extension/restore.test.ts restores the full 150 tabs, without a renderer process for each.
+// tests/extension/tabs.test.ts restores the full 150 tabs, without a renderer process for each.
 test('T4: a restore outlives the popup, and restoring again opens no duplicates', async ({
   account,
   launchExtension,

@@ -18,10 +18,6 @@ async function serveSites({ context }: Extension, titles: Record<string, string>
   });
 }
 
-export function createUrls(count: number, firstNumber = 1) {
-  return Array.from({ length: count }, (_, index) => `https://site.example/${firstNumber + index}`);
-}
-
 export async function openTabs(
   extension: Extension,
   urls: string[],

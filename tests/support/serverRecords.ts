@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ApiClient } from '../../common/api/client';
-import type { Item, TabSession } from '../../common/api/types';
+import type { AuthSession, Item, TabSession } from '../../common/api/types';
 import { FREE_ITEM_LIMIT } from '../../common/limits';
 import { pullPage, pushMutations } from '../../common/sync/requests';
 import { createTabs } from '../../common/sync/tabs';
@@ -75,4 +75,22 @@ export async function fillFreeAccount(api: ApiClient) {
     api,
     notes.map((item) => ({ kind: 'createItem', item })),
   );
+}
+
+/** Returns the URLs of each live session. */
+export async function pullSessionUrls(api: ApiClient) {
+  const tabSessions = await pullItems(api, 'session');
+  return tabSessions.map(({ tabs }) => tabs.map((tab) => tab.url));
+}
+
+export function createUrls(count: number, firstNumber = 1) {
+  return Array.from({ length: count }, (_, index) => `https://site.example/${firstNumber + index}`);
+}
+
+/** Revokes the token of every paired browser, as the app's list of devices does. */
+export async function revokeExtensions(api: ApiClient) {
+  const { data: authSessions } = await api.get<AuthSession[]>('/auth/sessions');
+  for (const { id, scope } of authSessions) {
+    if (scope === 'extension') await api.delete(`/auth/sessions/${id}`);
+  }
 }
