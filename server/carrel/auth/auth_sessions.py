@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
+from carrel.accounts.versions import notify_change
 from carrel.auth.models import AuthScope, AuthSession
 from carrel.auth.schemas import AuthSessionRecord
 from carrel.auth.tokens import Caller
@@ -55,3 +56,5 @@ def revoke_auth_session(db_session: Session, *, caller: Caller, auth_session_id:
     )
     if deleted_id is None:
         raise NotFoundError(f"auth_session_id={auth_session_id} does not exist")
+    # Ends the revoked device's event stream.
+    notify_change(db_session, user_id=caller.user.id)

@@ -56,8 +56,7 @@ async def get_app_caller(caller: AnyCaller) -> Caller:
 AppCaller = Annotated[Caller, Depends(get_app_caller)]
 
 
-async def get_app_user(caller: AnyCaller) -> User:
-    require_app_scope(caller)
+async def get_app_user(caller: AppCaller) -> User:
     return caller.user
 
 
