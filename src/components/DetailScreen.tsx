@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { createContext, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -60,31 +60,49 @@ export function DetailScreen({
   );
 }
 
+const SCROLL_TARGET_MARGIN = 96;
+
+/** Scrolls the enclosing DetailScrollView so that a view inside it is near the top. */
+export const ScrollToViewContext = createContext<(view: View) => void>(() => undefined);
+
 interface DetailScrollViewProps {
   title?: string;
   children: ReactNode;
-  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Scrolling content with the screen's gutter, which keeps a focused field above the keyboard. */
-export function DetailScrollView({ title, children, ref }: DetailScrollViewProps): ReactElement {
+export function DetailScrollView({ title, children }: DetailScrollViewProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+  const scrollToView = useCallback((view: View) => {
+    if (!content.current) return;
+    view.measureLayout(content.current, (_x, y) => {
+      // A view that is already on the first screen stays below the item's title.
+      if (y > 4 * SCROLL_TARGET_MARGIN) {
+        scrollView.current?.scrollTo({ y: y - SCROLL_TARGET_MARGIN, animated: false });
+      }
+    });
+  }, []);
+
   return (
     <KeyboardAwareScrollView
-      ref={ref}
+      ref={scrollView}
       tabIndex={0}
       bottomOffset={sizes.control + spacing.xxl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      contentContainerStyle={styles.scrollContainer}
     >
-      {title !== undefined && (
-        <Text role="heading" variant="title" style={styles.title}>
-          {title}
-        </Text>
-      )}
-      {children}
+      <View ref={content} style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+        {title !== undefined && (
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+        )}
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
     </KeyboardAwareScrollView>
   );
 }
@@ -95,6 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
   topBar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
   actions: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   body: { flex: 1 },
+  scrollContainer: { flexGrow: 1 },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   title: { marginBottom: spacing.sm },
   footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },

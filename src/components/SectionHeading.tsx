@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
 import { spacing } from '../theme';
 import { Text } from './Text';
 
 interface SectionHeadingProps {
   children: string;
+  style?: StyleProp<TextStyle>;
 }
 
-export function SectionHeading({ children }: SectionHeadingProps): ReactElement {
+export function SectionHeading({ children, style }: SectionHeadingProps): ReactElement {
   return (
-    <Text role="heading" variant="sectionHeading" color="textTertiary" style={styles.heading}>
+    <Text
+      role="heading"
+      variant="sectionHeading"
+      color="textTertiary"
+      style={[styles.heading, style]}
+    >
       {children}
     </Text>
   );

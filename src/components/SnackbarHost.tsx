@@ -15,6 +15,9 @@ export function SnackbarHost(): ReactElement | null {
     if (snackbar) AccessibilityInfo.announceForAccessibility(snackbar.message);
   }, [snackbar]);
 
+  // An Undo must not outlive the library that it acts on.
+  useEffect(() => () => useSnackbarStore.setState({ snackbar: null }), []);
+
   if (!snackbar) return null;
   return (
     <Snackbar

@@ -1,4 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 
 import type { ColorScheme } from '../../common/colors';
 import { useServices } from './useServices';
@@ -6,24 +7,38 @@ import { useServices } from './useServices';
 export type ThemePreference = ColorScheme | 'system';
 
 const PREFERENCE_KEY = 'theme';
-const QUERY_KEY = ['device', PREFERENCE_KEY];
+
+const useStore = create<{ themePreference: ThemePreference | null }>(() => ({
+  themePreference: null,
+}));
 
 interface ThemePreferenceState {
-  /** Undefined until it has been read. */
-  themePreference: ThemePreference | undefined;
-  setThemePreference: (preference: ThemePreference) => void;
+  /** Null until it has been read from the device. */
+  themePreference: ThemePreference | null;
+  setThemePreference: (themePreference: ThemePreference) => Promise<void>;
 }
 
 export function useThemePreference(): ThemePreferenceState {
   const { preferences } = useServices();
-  const queryClient = useQueryClient();
-  const { data, isError } = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: async () => ((await preferences.get(PREFERENCE_KEY)) ?? 'system') as ThemePreference,
-  });
-  const { mutate } = useMutation({
-    mutationFn: (preference: ThemePreference) => preferences.set(PREFERENCE_KEY, preference),
-    onMutate: (preference) => queryClient.setQueryData(QUERY_KEY, preference),
-  });
-  return { themePreference: isError ? 'system' : data, setThemePreference: mutate };
+  const { themePreference } = useStore();
+
+  useEffect(() => {
+    if (themePreference !== null) return;
+    void preferences
+      .get(PREFERENCE_KEY)
+      .catch(() => null)
+      .then((value) => {
+        useStore.setState({
+          themePreference: value === 'dark' || value === 'light' ? value : 'system',
+        });
+      });
+  }, [preferences, themePreference]);
+
+  return {
+    themePreference,
+    setThemePreference(preference) {
+      useStore.setState({ themePreference: preference });
+      return preferences.set(PREFERENCE_KEY, preference);
+    },
+  };
 }

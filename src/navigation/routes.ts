@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { ItemDetail } from '../database/types';
+
 /** Where to open an item: at a chat turn, with these strings marked. */
 export interface PassageTarget {
   turnId: string | null;
@@ -41,3 +43,9 @@ export type RootParamList = {
   Recorder: { contextId: string | null };
   Paywall: { reason: PaywallReason };
 };
+
+/** The props of the screen for one item type. */
+export interface ItemScreenProps<Type extends ItemDetail['type']> {
+  item: Extract<ItemDetail, { type: Type }>;
+  passage?: PassageTarget;
+}

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { getErrorText } from '../utils/errorText';
+
 interface SnackbarAction {
   label: string;
   onPress: () => void;
@@ -19,4 +21,8 @@ export function showSnackbar(message: string, action?: SnackbarAction): void {
 
 export function hideSnackbar(id: number): void {
   useSnackbarStore.setState((state) => (state.snackbar?.id === id ? { snackbar: null } : state));
+}
+
+export function showError(error: unknown): void {
+  showSnackbar(getErrorText(error));
 }

@@ -1,6 +1,6 @@
 import type { ASTNode, RenderRules } from '@ronradtke/react-native-markdown-display';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 const CHARACTER_WIDTH = 8.5;
 const CELL_PADDING = 24;
@@ -37,7 +37,7 @@ function renderCell(
   cell: ASTNode,
   children: ReactNode[],
   parents: ASTNode[],
-  style: ViewStyle | undefined,
+  style: StyleProp<ViewStyle>,
 ): ReactElement {
   const table = parents.find((parent) => parent.type === 'table');
   const width = table && getColumnWidths(table)[cell.index];

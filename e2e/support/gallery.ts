@@ -1,0 +1,47 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const PHONE = { width: 390, height: 844 };
+const OTHER_VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 820, height: 1180 },
+  { width: 1180, height: 820 },
+];
+
+async function waitForPaint(page: Page) {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    for (let frameCount = 0; frameCount < 4; frameCount++) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
+}
+
+async function expectNoSeriousViolation(page: Page, name: string) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const descriptions = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  expect.soft(descriptions, `accessibility violations in ${name}`).toEqual([]);
+}
+
+/** Writes screenshots/SCREEN-STATE-THEME-WIDTH.png in both themes, and scans their accessibility. */
+export async function captureState(page: Page, screen: string, state: string) {
+  await page.mouse.move(0, 0);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await waitForPaint(page);
+    const name = `${screen}-${state}-${colorScheme}-${page.viewportSize()!.width}`;
+    await page.screenshot({ path: `screenshots/${name}.png` });
+    await expectNoSeriousViolation(page, name);
+  }
+}
+
+/** Captures a main screen on the phone, a small phone and a tablet in both orientations. */
+export async function captureAllSizes(page: Page, screen: string, state: string) {
+  for (const viewport of [...OTHER_VIEWPORTS, PHONE]) {
+    await page.setViewportSize(viewport);
+    await waitForPaint(page);
+    await captureState(page, screen, state);
+  }
+}

@@ -1,0 +1,26 @@
+import type { ApiClient } from '../../common/api/client';
+import type { Schemas, SignInResponse } from '../../common/api/types';
+
+export async function requestSignInMail(api: ApiClient, email: string): Promise<string> {
+  const response = await api.post<Schemas['EmailSignInResponse']>('/auth/email', { email });
+  return response.data.requestId;
+}
+
+export async function verifyEmailCode(
+  api: ApiClient,
+  body: Schemas['EmailVerifyRequest'],
+): Promise<SignInResponse> {
+  return (await api.post<SignInResponse>('/auth/email/verify', body)).data;
+}
+
+export async function verifyAppleCredential(
+  api: ApiClient,
+  body: Schemas['AppleSignInRequest'],
+): Promise<SignInResponse> {
+  return (await api.post<SignInResponse>('/auth/apple', body)).data;
+}
+
+/** `authSessionId` may be "current", for the caller's own. */
+export async function revokeAuthSession(api: ApiClient, authSessionId: string): Promise<void> {
+  await api.delete(`/auth/sessions/${authSessionId}`);
+}

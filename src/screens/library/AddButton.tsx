@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../../components/IconButton';
+import { MenuSheet } from '../../components/MenuSheet';
+import { TypeTile } from '../../components/Tile';
+import { useLayout } from '../../hooks/useLayout';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { useAddActions } from './useAddActions';
+
+export function AddButton({ contextId }: { contextId: string | null }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { hasSidebar } = useLayout();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { openNewNote, openRecorder, openNewSession } = useAddActions(contextId);
+
+  return (
+    <>
+      <IconButton
+        icon="add"
+        label="Add"
+        size={28}
+        color="onAccent"
+        onPress={() => setIsMenuOpen(true)}
+        style={[styles.button, { bottom: spacing.lg + (hasSidebar ? insets.bottom : 0) }]}
+      />
+      {isMenuOpen && (
+        <MenuSheet
+          title="Add to your library"
+          onClose={() => setIsMenuOpen(false)}
+          options={[
+            {
+              label: 'New note',
+              description: 'Saves as you type',
+              leading: <TypeTile type="note" />,
+              onPress: openNewNote,
+            },
+            {
+              label: 'Record voice',
+              description: 'Transcribed on this device',
+              leading: <TypeTile type="voice" />,
+              onPress: openRecorder,
+            },
+            {
+              label: 'New session from links',
+              description: 'Paste a list, or any text with links in it',
+              leading: <TypeTile type="session" />,
+              onPress: openNewSession,
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    position: 'absolute',
+    right: spacing.lg,
+    width: 56,
+    height: 56,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+    boxShadow: '0 3px 10px rgba(0, 0, 0, 0.25)',
+  },
+}));

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { DetailScreen } from '../../components/DetailScreen';
+
+export function ExportScreen(): ReactElement {
+  return <DetailScreen>{null}</DetailScreen>;
+}

@@ -1,0 +1,43 @@
+import LinkifyIt, { type Match } from 'linkify-it';
+
+import type { Link } from '../../common/sync/tabs';
+import { getPageKey, sanitizeWebUrl } from '../../common/url';
+
+const linkify = new LinkifyIt({ fuzzyEmail: false });
+
+const LIST_MARKER = /^\s*(?:[-*•]|\d+[.)])\s+/;
+const MARKDOWN_LABEL = /\[((?:[^[\]]|\[[^[\]]*\])*)\]\(<?$/;
+const TITLE_SEPARATOR = ' | ';
+
+/** An address without a scheme counts only alone on its line: in prose, "setup.py" is a file. */
+function getMatchUrl(match: Match, line: string): string | null {
+  if (match.schema !== '') return sanitizeWebUrl(match.url);
+  return match.raw === line ? sanitizeWebUrl(`https://${match.raw}`) : null;
+}
+
+function findLinksInLine(line: string): Link[] {
+  // Punctuation ends a URL in prose, but belongs to one that fills its line or its column.
+  const [firstColumn = '', ...titleParts] = line.split(TITLE_SEPARATOR);
+  const columnUrl = /^https?:\/\/\S+$/i.test(firstColumn) && sanitizeWebUrl(firstColumn);
+  if (columnUrl) {
+    return [{ url: columnUrl, title: titleParts.join(TITLE_SEPARATOR).trim() || undefined }];
+  }
+
+  return (linkify.match(line) ?? []).flatMap((match) => {
+    const url = getMatchUrl(match, line);
+    const title = MARKDOWN_LABEL.exec(line.slice(0, match.index))?.[1]?.trim() || undefined;
+    return url ? [{ url, title }] : [];
+  });
+}
+
+/** Finds the web pages in pasted text, each once: lists, prose, Markdown links, `URL | title`. */
+export function findLinks(text: string): Link[] {
+  const linksByPage = new Map<string, Link>();
+  for (const line of text.split(/[\r\n]+/)) {
+    for (const link of findLinksInLine(line.replace(LIST_MARKER, '').trim())) {
+      const pageKey = getPageKey(link.url);
+      if (!linksByPage.get(pageKey)?.title) linksByPage.set(pageKey, link);
+    }
+  }
+  return [...linksByPage.values()];
+}
