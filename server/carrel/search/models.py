@@ -35,6 +35,7 @@ class Passage(Base):
     created_at: Mapped[datetime]
     # True if the previous passage holds the preceding text of the same field or turn.
     is_continuation: Mapped[bool]
+    # 0 for a title that only labels the body: it is searched, but is never a source for Ask.
     word_count: Mapped[int]
     text: Mapped[str]
     terms: Mapped[str] = mapped_column(TSVECTOR)

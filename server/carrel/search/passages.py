@@ -35,6 +35,7 @@ class PassageContent(NamedTuple):
     created_at: datetime
     turn_id: str | None
     is_continuation: bool
+    word_count: int
 
 
 def count_words(text: str) -> int:
@@ -86,20 +87,28 @@ def get_body_fields(item: Item) -> Iterator[TextField]:
 
 def split_item(item: Item) -> list[PassageContent]:
     """Return the title of item, even if empty, and then its body in reading order."""
-    title_role = AuthorRole.PAGE if isinstance(item, Bookmark | Chat) else AuthorRole.USER
-    passages = [
-        PassageContent(TITLE_POSITION, item.title, title_role, item.created_at, None, False)
-    ]
+    body: list[PassageContent] = []
     for field in get_body_fields(item):
         for index, text in enumerate(split_text(field.text)):
-            passages.append(
+            body.append(
                 PassageContent(
-                    position=len(passages),
+                    position=len(body) + 1,
                     text=text,
                     author_role=field.author_role,
                     created_at=field.created_at,
                     turn_id=field.turn_id,
                     is_continuation=index > 0,
+                    word_count=count_words(text),
                 )
             )
-    return passages
+    is_title_content = isinstance(item, Bookmark) or not body
+    title = PassageContent(
+        position=TITLE_POSITION,
+        text=item.title,
+        author_role=AuthorRole.PAGE if isinstance(item, Bookmark | Chat) else AuthorRole.USER,
+        created_at=item.created_at,
+        turn_id=None,
+        is_continuation=False,
+        word_count=count_words(item.title) if is_title_content else 0,
+    )
+    return [title, *body]

@@ -5,7 +5,7 @@ inside one user's entries. The tier holds the term's frequency in the item, so t
 it from the index and never loads a tsvector.
 """
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from typing import NamedTuple
 from uuid import UUID
@@ -23,39 +23,67 @@ STATEMENT_TIMEOUT_MS = 5_000
 USER_PREFIX_LENGTH = 4
 TITLE_TIER = "t"
 # Tier n holds the terms whose frequency is at least 2 ** n, and below that of the next tier.
-MAX_FREQUENCY_TIER = 4
-TIER_FREQUENCIES = {TITLE_TIER: 3.0} | {
-    str(tier): 2.0**tier for tier in range(MAX_FREQUENCY_TIER + 1)
-}
+MAX_FREQUENCY_TIER = 5
+TITLE_FREQUENCY = 8
 
-# The steps that begin each ranking statement. term_scores has one row per query term and item.
-TERM_SCORES_SQL = """
-    probes AS (
-        SELECT *
-        FROM unnest(
-            CAST(:term_indexes AS integer[]), CAST(:key_queries AS tsquery[]),
-            CAST(:frequencies AS float[]), CAST(:title_flags AS boolean[])
-        ) AS probe (term_index, key_query, frequency, is_title)
+# One index probe per lookup and tier. The OFFSET 0 in these statements stops the planner from
+# merging a subquery into its parent; here it leaves the GIN index as the only way to scan.
+PROBES_SQL = f"""
+    tiers (tier, frequency) AS (
+        SELECT '{TITLE_TIER}', {TITLE_FREQUENCY}
+        UNION ALL
+        SELECT n::text, 2 ^ n FROM generate_series(0, {MAX_FREQUENCY_TIER}) AS n
     ),
-    postings AS (
+    probes AS MATERIALIZED (
+        SELECT
+            term_index, frequency * weight AS frequency, tier = '{TITLE_TIER}' AS is_title,
+            CAST(:user_prefix || tier || pattern AS tsquery) AS key_query
+        FROM tiers, unnest(
+            CAST(:term_indexes AS integer[]), CAST(:patterns AS text[]), CAST(:weights AS float[])
+        ) AS lookup (term_index, pattern, weight)
+    )
+"""
+
+# The steps that begin each ranking statement. term_scores has one row per query term and item,
+# with its BM25 score (k1 = 1.2, b = 0.5).
+TERM_SCORES_SQL = f"""
+    library AS MATERIALIZED (
+        SELECT
+            (SELECT item_count FROM users WHERE id = :user_id)::float AS item_count,
+            coalesce(avg(passage_count), 1)::float AS mean_passage_count
+        FROM (
+            -- Ids are random, so the first rows are a fair sample.
+            SELECT passage_count FROM item_terms WHERE user_id = :user_id ORDER BY item_id LIMIT 100
+        ) AS sample
+    ),
+    {PROBES_SQL},
+    postings AS MATERIALIZED (
         SELECT
             term_index, item_id, passage_count, last_created_at,
             max(frequency) AS frequency, bool_or(is_title) AS is_title
         FROM probes, LATERAL (
-            -- OFFSET 0 keeps user_id out of the scan, so that only the GIN index can serve it.
             SELECT user_id, item_id, passage_count, last_created_at
             FROM item_terms WHERE keys @@ key_query OFFSET 0
         ) AS hits
         WHERE user_id = :user_id
         GROUP BY term_index, item_id, passage_count, last_created_at
     ),
+    term_counts AS MATERIALIZED (
+        SELECT term_index, count(*) AS match_count FROM postings GROUP BY term_index
+    ),
+    term_weights AS MATERIALIZED (
+        SELECT
+            term_index, mean_passage_count,
+            (CAST(:term_weights AS float[]))[term_index + 1]
+                * ln((greatest(item_count, match_count) + 1) / (match_count + 0.5)) AS weight
+        FROM term_counts, library
+    ),
     term_scores AS (
         SELECT
-            *,
-            ln(1 + (SELECT item_count + 1 FROM users WHERE id = :user_id)::float
-                / count(*) OVER (PARTITION BY term_index))
-            * frequency / (frequency + 0.6 + 0.06::float * passage_count) AS score
-        FROM postings
+            item_id, passage_count, last_created_at, is_title,
+            weight * 2.2 * frequency
+                / (frequency + 0.6 + 0.6::float * passage_count / mean_passage_count) AS score
+        FROM postings JOIN term_weights USING (term_index)
     )
 """
 
@@ -79,19 +107,13 @@ def get_user_prefix(user_id: UUID) -> str:
     return user_id.hex[-USER_PREFIX_LENGTH:]
 
 
-def build_probe_parameters(user_id: UUID, lookups: Iterable[Lookup]) -> dict[str, object]:
-    """Return the parameters of TERM_SCORES_SQL: one index probe per lookup and tier."""
-    probes = [(lookup, tier) for lookup in lookups for tier in TIER_FREQUENCIES]
-    user_prefix = get_user_prefix(user_id)
+def build_probe_parameters(user_id: UUID, lookups: Sequence[Lookup]) -> dict[str, object]:
     return {
         "user_id": user_id,
-        "term_indexes": [lookup.term_index for lookup, _ in probes],
-        "key_queries": [
-            f"{user_prefix}{tier}{lookup.term}{':*' if lookup.is_prefix else ''}"
-            for lookup, tier in probes
-        ],
-        "frequencies": [TIER_FREQUENCIES[tier] * lookup.weight for lookup, tier in probes],
-        "title_flags": [tier == TITLE_TIER for _, tier in probes],
+        "user_prefix": get_user_prefix(user_id),
+        "term_indexes": [lookup.term_index for lookup in lookups],
+        "patterns": [f"{lookup.term}:*" if lookup.is_prefix else lookup.term for lookup in lookups],
+        "weights": [lookup.weight for lookup in lookups],
     }
 
 

@@ -111,6 +111,7 @@ def find_results(
         | build_filter_parameters(request)
         | {
             "term_count": len(words),
+            "term_weights": [1.0] * len(words),
             "phrase_queries": [*map(format_phrase, filter(needs_position_check, phrases))],
             "snippet_queries": build_snippet_queries(phrases),
             "offset": request.offset,

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from carrel.search.postings import Lookup, build_probe_parameters
+from carrel.search.postings import PROBES_SQL, Lookup, build_probe_parameters
 from carrel.search.results import IS_SEARCHED_ITEM_SQL, build_filter_parameters, find_results
 from carrel.search.schemas import SearchRequest
 from carrel.search.tokenizer import Token, locate_tokens
@@ -18,10 +18,9 @@ CORRECTABLE_LENGTHS = range(3, 25)
 ALPHABETS = (ascii_lowercase, "абвгдежзиклмнопрстуфхцчшщъыьэюяіє", "αβγδεζηθικλμνξοπρστυφχψω")
 
 SELECT_KNOWN_TERMS = text(f"""
+    WITH {PROBES_SQL}
     SELECT term_index, (array_agg(item_id))[1] AS item_id
-    FROM unnest(CAST(:term_indexes AS integer[]), CAST(:key_queries AS tsquery[]))
-        AS probe (term_index, key_query),
-    LATERAL (
+    FROM probes, LATERAL (
         SELECT item_id
         FROM (SELECT user_id, item_id FROM item_terms WHERE keys @@ key_query OFFSET 0) AS hits
         WHERE user_id = :user_id AND EXISTS (

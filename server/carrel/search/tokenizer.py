@@ -40,6 +40,8 @@ PART_PATTERN = regex.compile(
     r"\p{N}+|(?:\p{Lu}\p{M}*){2,}s?(?!\p{Ll})|\p{Lu}?[[\p{L}\p{M}\u00ad\u200c\u200d]--\p{Lu}]+|\p{Lu}",
     regex.VERSION1,
 )
+# The stemmer keeps the s of PDFs and APIs.
+PLURAL_ACRONYM_PATTERN = regex.compile(r"[A-Z]{2,}s")
 # Accents, Hebrew and Arabic vowel points, variation selectors, and any punctuation in a word.
 IGNORED_CHARACTERS = regex.compile(
     r"[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\p{VS}]|[^\p{L}\p{N}\p{M}+#]"
@@ -79,7 +81,7 @@ def stem_word(word: str) -> str:
 
 def create_spaced_token(match: regex.Match[str]) -> Token:
     word = fold_word(match["spaced"])
-    stem = stem_word(word)
+    stem = stem_word(word[:-1] if PLURAL_ACRONYM_PATTERN.fullmatch(match["spaced"]) else word)
     raw_parts = PART_PATTERN.findall(match["spaced"])
     is_compound = 1 < len(raw_parts) <= MAX_PART_COUNT
     part_words = [*filter(None, map(fold_word, raw_parts))] if is_compound else []
