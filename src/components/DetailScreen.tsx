@@ -2,6 +2,7 @@ import { createContext, useCallback, useRef, type ReactElement, type ReactNode }
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +37,7 @@ export function DetailScreen({
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const isBesideList = useDetailPane()?.isBesideList ?? false;
+  const footerPadding = Math.max(insets.bottom, spacing.md);
 
   return (
     <View style={[styles.screen, { paddingTop: Math.max(insets.top, spacing.sm) }]}>
@@ -52,9 +54,12 @@ export function DetailScreen({
       </View>
       <View style={[styles.column, styles.body]}>{children}</View>
       {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+        <KeyboardStickyView
+          offset={{ opened: footerPadding - spacing.md }}
+          style={[styles.footer, { paddingBottom: footerPadding }]}
+        >
           <View style={[styles.column, styles.footerButtons]}>{footer}</View>
-        </View>
+        </KeyboardStickyView>
       )}
     </View>
   );
@@ -116,6 +121,11 @@ const useStyles = createThemedStyles((colors) => ({
   scrollContainer: { flexGrow: 1 },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   title: { marginBottom: spacing.sm },
-  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.canvas,
+  },
   footerButtons: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { getErrorText } from '../utils/errorText';
 import { Banner } from './Banner';
 import { Button } from './Button';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { Sheet } from './Sheet';
 
 interface FormSheetProps {
@@ -56,14 +56,7 @@ export function FormSheet({
         {children}
       </Sheet>
       {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="What you typed here has not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}
     </>
   );

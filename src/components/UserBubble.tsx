@@ -21,6 +21,7 @@ export function UserBubble({ children }: UserBubbleProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   bubble: {
     maxWidth: '86%',
+    flexShrink: 1,
     alignSelf: 'flex-end',
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,

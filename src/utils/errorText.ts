@@ -2,6 +2,7 @@ import { ApiError } from '../../common/api/errors';
 import { InputError, LimitError, type LimitedField } from '../../common/sync/validation';
 
 export const INVALID_EMAIL_TEXT = 'Enter an email address, such as you@example.com.';
+export const INVALID_URL_TEXT = 'Enter a web address that starts with http:// or https://.';
 
 const DEFAULT_TEXT = 'Something went wrong. Please try again.';
 
@@ -10,7 +11,7 @@ const TEXT_BY_CODE: Record<string, string> = {
   timeout: 'Carrel took too long to answer. Please try again.',
   rate_limited: 'That was too many attempts. Wait a few minutes and try again.',
   payload_too_large: 'This is too large to send.',
-  invalid_url: 'Enter a web address that starts with http:// or https://.',
+  invalid_url: INVALID_URL_TEXT,
   empty_context_name: 'Give the context a name.',
   duplicate_context_name: 'You already have a context with this name.',
   note_too_long: 'This note is over 50,000 characters. Shorten it and it will sync.',

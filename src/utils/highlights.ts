@@ -42,3 +42,11 @@ export function getQuotationHighlights(quotation: string): string[] {
     .map((fragment) => fragment.replace(/^\s*(?:[->]|\d+\.)\s+/, '').trim())
     .filter((fragment) => fragment.length >= MIN_FRAGMENT_LENGTH);
 }
+
+/** Returns the lines of text that otherText does not have. */
+export function findDifferingLines(text: string, otherText: string): TextRange[] {
+  const otherLines = new Set(otherText.split('\n'));
+  return Array.from(text.matchAll(/[^\n]+/g))
+    .filter(([line]) => !otherLines.has(line))
+    .map((match) => [match.index, match.index + match[0].length]);
+}

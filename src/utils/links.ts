@@ -1,7 +1,9 @@
 import LinkifyIt, { type Match } from 'linkify-it';
 
 import type { Link } from '../../common/sync/tabs';
-import { getPageKey, sanitizeWebUrl } from '../../common/url';
+import { MAX_TITLE_LENGTH } from '../../common/limits';
+import { formatCount, truncateText } from '../../common/text';
+import { getDisplayHost, getPageKey, sanitizeWebUrl } from '../../common/url';
 
 const linkify = new LinkifyIt({ fuzzyEmail: false });
 
@@ -40,4 +42,11 @@ export function findLinks(text: string): Link[] {
     }
   }
   return [...linksByPage.values()];
+}
+
+/** A title for a session that was given none, such as "example.com and 2 more sites". */
+export function summariseHosts(links: Link[]): string {
+  const [firstHost = '', ...otherHosts] = new Set(links.map(({ url }) => getDisplayHost(url)));
+  const suffix = otherHosts.length > 0 ? ` and ${formatCount(otherHosts.length, 'more site')}` : '';
+  return truncateText(firstHost + suffix, MAX_TITLE_LENGTH);
 }

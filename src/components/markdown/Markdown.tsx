@@ -14,6 +14,8 @@ interface MarkdownProps {
   children: string;
   /** Strings to mark wherever they occur. Keep the array's identity stable between renders. */
   highlights?: string[];
+  /** Reports the vertical offset of the block with the most marked text. */
+  onPassageLayout?: (offset: number) => void;
   /** For text that a model wrote: links are plain text, and images are left out. */
   isUntrusted?: boolean;
   /** Renders each run of plain text, in place of highlighting. Keep its identity stable. */
@@ -23,6 +25,7 @@ interface MarkdownProps {
 export const Markdown = memo(function Markdown({
   children,
   highlights,
+  onPassageLayout,
   isUntrusted = false,
   renderText,
 }: MarkdownProps): ReactElement {
@@ -33,10 +36,12 @@ export const Markdown = memo(function Markdown({
     );
     return createMarkdownRules({
       isUntrusted,
+      highlights,
+      onPassageLayout,
       renderText: renderText ?? highlightText,
       renderCode: highlightText,
     });
-  }, [highlights, isUntrusted, renderText]);
+  }, [highlights, isUntrusted, onPassageLayout, renderText]);
 
   return (
     <MarkdownDisplay markdownit={parser} rules={rules} style={styles}>

@@ -2,19 +2,36 @@ import type { ASTNode, RenderRules } from '@ronradtke/react-native-markdown-disp
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Text, View, type TextStyle } from 'react-native';
 
+import { findHighlightRanges } from '../../utils/highlights';
 import { CodeBlock } from './CodeBlock';
 import { MarkdownLink } from './MarkdownLink';
+import { getNodeText } from './nodeText';
 import { RemoteImage } from './RemoteImage';
 import { tableRules } from './tableRules';
 
 interface RuleOptions {
   isUntrusted: boolean;
+  highlights?: string[];
+  onPassageLayout?: (offset: number) => void;
   renderText: (text: string) => ReactNode;
   renderCode: (code: string) => ReactNode;
 }
 
+/** Returns the index of the block with the most marked text. */
+function findPassageIndex(blocks: ASTNode[], highlights: string[]): number {
+  const markedLengths = blocks.map((block) =>
+    findHighlightRanges(getNodeText(block), highlights).reduce(
+      (length, [start, end]) => length + end - start,
+      0,
+    ),
+  );
+  return markedLengths.indexOf(Math.max(...markedLengths));
+}
+
 export function createMarkdownRules({
   isUntrusted,
+  highlights = [],
+  onPassageLayout,
   renderText,
   renderCode,
 }: RuleOptions): RenderRules {
@@ -36,9 +53,25 @@ export function createMarkdownRules({
 
   return {
     // The default root has a new key on every render, which remounts it for each streamed token.
-    body: (_node, children, _parents, styles) => (
-      <View style={styles._VIEW_SAFE_body}>{children}</View>
-    ),
+    body: (node, children, _parents, styles) => {
+      const passageIndex = onPassageLayout ? findPassageIndex(node.children, highlights) : -1;
+      return (
+        <View style={styles._VIEW_SAFE_body}>
+          {children.map((block, index) =>
+            index === passageIndex ? (
+              <View
+                key="passage"
+                onLayout={(event) => onPassageLayout?.(event.nativeEvent.layout.y)}
+              >
+                {block}
+              </View>
+            ) : (
+              block
+            ),
+          )}
+        </View>
+      );
+    },
     text: (node, _children, _parents, _styles, inheritedStyle) => (
       <Text key={node.key} style={inheritedStyle as TextStyle}>
         {renderText(node.content)}

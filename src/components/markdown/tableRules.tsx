@@ -2,17 +2,14 @@ import type { ASTNode, RenderRules } from '@ronradtke/react-native-markdown-disp
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { getNodeText } from './nodeText';
+
 const CHARACTER_WIDTH = 8.5;
 const CELL_PADDING = 24;
 const MIN_COLUMN_WIDTH = 64;
 const MAX_COLUMN_WIDTH = 240;
 
 const columnWidthsByTable = new WeakMap<ASTNode, number[]>();
-
-function countCharacters(node: ASTNode): number {
-  if (node.children.length === 0) return node.content.length;
-  return node.children.reduce((count, child) => count + countCharacters(child), 0);
-}
 
 /** Rows are laid out independently, so the cells of a column must be given one width. */
 function getColumnWidths(table: ASTNode): number[] {
@@ -23,7 +20,7 @@ function getColumnWidths(table: ASTNode): number[] {
   for (const row of table.children.flatMap((section) => section.children)) {
     row.children.forEach((cell, index) => {
       const width = Math.min(
-        countCharacters(cell) * CHARACTER_WIDTH + CELL_PADDING,
+        getNodeText(cell).length * CHARACTER_WIDTH + CELL_PADDING,
         MAX_COLUMN_WIDTH,
       );
       widths[index] = Math.max(widths[index] ?? MIN_COLUMN_WIDTH, width);

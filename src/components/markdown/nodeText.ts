@@ -1,0 +1,5 @@
+import type { ASTNode } from '@ronradtke/react-native-markdown-display';
+
+export function getNodeText(node: ASTNode): string {
+  return node.children.length === 0 ? node.content : node.children.map(getNodeText).join('');
+}

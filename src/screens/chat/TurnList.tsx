@@ -1,0 +1,72 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Turn } from '../../../common/api/types';
+import { ErrorState } from '../../components/EmptyState';
+import { useChatTurns } from '../../hooks/useChatTurns';
+import type { PassageTarget } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { TurnView } from './TurnView';
+
+const PASSAGE_MARGIN = 120;
+
+interface TurnListProps {
+  itemId: string;
+  assistantName: string;
+  header: ReactElement;
+  /** The list opens at this turn. Give the list a new key to open it at another. */
+  target: PassageTarget | undefined;
+}
+
+export function TurnList({ itemId, assistantName, header, target }: TurnListProps): ReactElement {
+  const turns = useChatTurns(itemId, target?.turnId);
+  const list = useRef<FlashListRef<Turn>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  // How far into its turn the passage starts; a turn can be many screens long.
+  const [passageOffset, setPassageOffset] = useState(0);
+  const targetId = target?.turnId;
+
+  useEffect(() => {
+    const index = list.current?.props.data?.findIndex(({ id }) => id === targetId) ?? -1;
+    if (!isLoaded || index < 0) return;
+    void list.current?.scrollToIndex({ index, viewOffset: passageOffset - PASSAGE_MARGIN });
+  }, [isLoaded, passageOffset, targetId]);
+
+  if (turns.error) return <ErrorState error={turns.error} onRetry={turns.refetch} />;
+  if (!turns.data) return <View style={styles.content}>{header}</View>;
+  const targetIndex = turns.data.findIndex(({ id }) => id === targetId);
+
+  return (
+    <FlashList
+      ref={list}
+      tabIndex={0}
+      data={turns.data}
+      keyExtractor={(turn) => turn.id}
+      getItemType={(turn) => turn.role}
+      renderItem={({ item: turn }) => (
+        <TurnView
+          turn={turn}
+          assistantName={assistantName}
+          highlights={target?.highlights}
+          onPassageLayout={turn.id === targetId ? setPassageOffset : undefined}
+        />
+      )}
+      ListHeaderComponent={turns.hasPreviousPage ? null : header}
+      initialScrollIndex={targetIndex > 0 ? targetIndex : undefined}
+      onLoad={() => setIsLoaded(true)}
+      onStartReached={() =>
+        turns.hasPreviousPage && turns.fetchPreviousPage({ cancelRefetch: false })
+      }
+      onEndReached={() => turns.hasNextPage && turns.fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={2}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+});
