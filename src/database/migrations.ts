@@ -19,7 +19,8 @@ const MIGRATIONS = [
     search_text TEXT NOT NULL,
     record TEXT NOT NULL
   );
-  CREATE INDEX items_by_time ON items (listed_at, id) WHERE deleted_at IS NULL;
+  -- With the title, a search for title matches reads only this index.
+  CREATE INDEX items_by_time ON items (listed_at, id, title) WHERE deleted_at IS NULL;
   CREATE INDEX items_by_type ON items (type, listed_at, id) WHERE deleted_at IS NULL;
   CREATE INDEX items_by_context ON items (context_id, deleted_at, listed_at, id, type)
     WHERE context_id IS NOT NULL;
@@ -71,8 +72,7 @@ const MIGRATIONS = [
   CREATE TABLE audio_uploads (
     item_id TEXT PRIMARY KEY,
     failure_count INTEGER NOT NULL,
-    next_attempt_at INTEGER,
-    error_code TEXT
+    next_attempt_at INTEGER
   );
   `,
 ];

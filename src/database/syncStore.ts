@@ -6,8 +6,8 @@ import type { SqlExecutor } from '../services/database';
 import { removeAskQueries, saveAskQueries } from './askQueries';
 import { resolveContextAliases, saveContext, saveContextAlias } from './contexts';
 import type { Database, Transaction } from './database';
-import { requeuePendingEntries } from './enqueue';
-import { removeItems, saveItems } from './itemStorage';
+import { enqueueMutation, requeuePendingEntries } from './enqueue';
+import { loadItem, removeItems, saveItems } from './itemStorage';
 import {
   deleteEntries,
   listEntries,
@@ -49,11 +49,27 @@ async function removePurgedItems(transaction: Transaction, itemIds: string[]): P
   );
 }
 
+/** The server has neither the item nor its tombstone, as after a restore from a backup. */
+async function recreateItem(
+  sql: SqlExecutor,
+  itemId: string,
+  createId: () => string,
+): Promise<void> {
+  await deleteEntries(sql, await loadEntries(sql, [itemId]));
+  const item = await loadItem(sql, itemId);
+  if (!item) return;
+  const envelope = { mutationId: createId(), updatedAt: item.updatedAt };
+  await enqueueMutation(sql, { ...envelope, kind: 'createItem', item }, createId);
+}
+
 async function saveRefusal(
   sql: SqlExecutor,
   entry: OutboxEntry,
   createId: () => string,
 ): Promise<void> {
+  if (entry.error?.code === 'not_found' && entry.kind !== 'updateContext') {
+    return recreateItem(sql, entry.recordId, createId);
+  }
   await updateEntryState(sql, entry);
   const entries = await loadEntries(sql, [entry.recordId]);
   // Queueing the purge again drops the refused entry that it would otherwise wait behind.

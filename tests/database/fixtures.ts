@@ -6,6 +6,7 @@ import { createTestClient, type TestClient } from '../support/testClient';
 
 /** Each test has a client with an empty database and no server. */
 export const test = baseTest.extend<{ client: TestClient }>({
+  // eslint-disable-next-line no-empty-pattern -- Vitest requires a destructuring pattern.
   client: async ({}, provide) => {
     const client = await createTestClient();
     // A failed sync puts the loop in backoff, so that later entries stay unsent.

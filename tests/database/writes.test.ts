@@ -4,14 +4,8 @@ import { MAX_NOTE_BODY_LENGTH, MAX_TAB_COUNT, MAX_URL_LENGTH } from '../../commo
 import { migrateDatabase } from '../../src/database/migrations';
 import { loadEntries } from '../../src/database/outbox';
 import { createMemoryDatabaseFiles } from '../support/nodeDatabase';
-import { buildNote } from '../support/records';
-import {
-  createTestClient,
-  DAY_MS,
-  dropRequest,
-  OFFLINE_ACCOUNT,
-  type TestClient,
-} from '../support/testClient';
+import { buildAccount, buildNote } from '../support/records';
+import { createTestClient, DAY_MS, dropRequest, type TestClient } from '../support/testClient';
 import { storeSyncedItems, test } from './fixtures';
 
 async function loadMutations(client: TestClient, recordId: string) {
@@ -186,7 +180,7 @@ test('each account has its own database', async () => {
   await firstClient.createNote({ title: '', body: 'private' });
   await firstClient.library.close();
 
-  const signIn = { token: '', account: { ...OFFLINE_ACCOUNT, id: 'other' } };
+  const signIn = { token: '', account: buildAccount({ id: 'other' }) };
   const secondClient = await createTestClient({ databaseFiles, signIn });
 
   expect([await secondClient.loadItems(), await secondClient.listEntries()]).toEqual([[], []]);

@@ -1,8 +1,11 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import { Database } from 'node-sqlite3-wasm';
 
 import type { DatabaseFiles, SqliteConnection, SqlValue } from '../../src/services/database';
 
-export function wrapDatabase(database: Database): SqliteConnection {
+function wrapDatabase(database: Database): SqliteConnection {
   return {
     execute: async (sql) => database.exec(sql),
     run: async (sql, parameters) => {
@@ -27,5 +30,20 @@ export function createMemoryDatabaseFiles(): DatabaseFiles {
       databases.get(name)?.close();
       databases.delete(name);
     },
+  };
+}
+
+/** Real SQLite in files, with the phone's journal mode but without waiting for the disk. */
+export function createDiskDatabaseFiles(directory: string): DatabaseFiles {
+  return {
+    async open(name) {
+      const database = new Database(join(directory, name));
+      // This build supports WAL only with an exclusive lock.
+      database.exec(
+        'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = OFF',
+      );
+      return wrapDatabase(database);
+    },
+    delete: (name) => rm(join(directory, name)),
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Chat, Note, Turn, VoiceNote } from '../../common/api/types';
+import type { Account, Chat, Note, Turn, VoiceNote } from '../../common/api/types';
 
 function buildBaseFields() {
   const now = new Date().toISOString();
@@ -47,6 +47,21 @@ export function buildVoiceNote(fields: Partial<VoiceNote> = {}): VoiceNote {
     summary: null,
     audioKey: null,
     uploadState: 'pending',
+    ...fields,
+  };
+}
+
+export function buildAccount(fields: Partial<Account> = {}): Account {
+  return {
+    id: 'offline-account',
+    email: 'offline@example.com',
+    plan: 'free',
+    aiConsent: false,
+    aiConsentAt: null,
+    chatFullTextSync: true,
+    weeklyBackup: false,
+    itemCount: 0,
+    credits: { monthlyRemaining: 20, purchasedRemaining: 0, resetsAt: '2027-02-01T00:00:00.000Z' },
     ...fields,
   };
 }

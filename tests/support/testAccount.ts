@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient } from '../../common/api/client';
 import type { Item } from '../../common/api/types';
 import { MAX_PUSH_MUTATION_COUNT } from '../../common/limits';
-import { pushMutations } from '../../common/sync/requests';
+
 import { createDevApi } from '../../dev/devApi';
 import type { MutationContent } from '../../src/database/actions/writer';
+import { pushContents } from './serverRecords';
 import { createTestClient } from './testClient';
 
 /** A new account on the real server at baseUrl. */
@@ -17,14 +18,8 @@ export async function createTestAccount(baseUrl: string) {
 
   /** Pushes without a local database, as another device would. */
   async function push(contents: MutationContent[]) {
-    const mutations = contents.map((content) => ({
-      ...content,
-      mutationId: randomUUID(),
-      updatedAt: new Date().toISOString(),
-    }));
-    for (let start = 0; start < mutations.length; start += MAX_PUSH_MUTATION_COUNT) {
-      const batch = mutations.slice(start, start + MAX_PUSH_MUTATION_COUNT);
-      await pushMutations(api, batch, { timeout: 120_000 });
+    for (let start = 0; start < contents.length; start += MAX_PUSH_MUTATION_COUNT) {
+      await pushContents(api, contents.slice(start, start + MAX_PUSH_MUTATION_COUNT));
     }
   }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import axios, { AxiosError, type AxiosAdapter } from 'axios';
 
 import { createApiClient } from '../../common/api/client';
-import type { Account, Item, SignInResponse } from '../../common/api/types';
+import type { Item } from '../../common/api/types';
 import { listContexts } from '../../src/database/contexts';
 import { getItem, selectItemIds } from '../../src/database/itemQueries';
 import { loadItem } from '../../src/database/itemStorage';
@@ -11,6 +11,7 @@ import { openLibrary } from '../../src/database/library';
 import { listEntries } from '../../src/database/outbox';
 import { getAccount } from '../../src/database/syncState';
 import { createMemoryDatabaseFiles } from './nodeDatabase';
+import { buildAccount } from './records';
 
 export const HOUR_MS = 60 * 60 * 1000;
 export const DAY_MS = 24 * HOUR_MS;
@@ -26,25 +27,13 @@ export const dropResponse: AxiosAdapter = async (config) => {
   return dropRequest(config);
 };
 
-export const OFFLINE_ACCOUNT: Account = {
-  id: 'offline-account',
-  email: 'offline@example.com',
-  plan: 'free',
-  aiConsent: false,
-  aiConsentAt: null,
-  chatFullTextSync: true,
-  weeklyBackup: false,
-  itemCount: 0,
-  credits: { monthlyRemaining: 20, purchasedRemaining: 0, resetsAt: '2027-02-01T00:00:00.000Z' },
-};
-
 /**
  * The app's real data layer on real SQLite. Its network is down except during sync(), and it starts
  * no timers, so a test decides the order of all requests.
  */
 export async function createTestClient({
   baseUrl = '',
-  signIn = { token: '', account: OFFLINE_ACCOUNT } as SignInResponse,
+  signIn = { token: '', account: buildAccount() },
   databaseFiles = createMemoryDatabaseFiles(),
   clockOffsetMs = 0,
 } = {}) {

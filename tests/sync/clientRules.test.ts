@@ -3,6 +3,7 @@ import { describe, expect } from 'vitest';
 
 import { FREE_ITEM_LIMIT, MAX_NOTE_BODY_LENGTH } from '../../common/limits';
 import { listConflictCopies, listItems } from '../../src/database/itemQueries';
+import { saveItems } from '../../src/database/itemStorage';
 import { getSyncProgress } from '../../src/database/syncState';
 import { createMemoryDatabaseFiles } from '../support/nodeDatabase';
 import { buildNote } from '../support/records';
@@ -196,6 +197,16 @@ describe('an invalid entry', () => {
 
     expect(await clientA.loadNotes()).toMatchObject([{ body: 'short' }]);
     expect(await clientA.listEntries()).toEqual([]);
+  });
+
+  test('for an item that the server has lost creates it again', async ({ clientA, clientB }) => {
+    const note = buildNote({ body: 'start' });
+    await clientA.library.database.write((transaction) => saveItems(transaction, [note]));
+
+    await clientA.updateItem(note.id, { body: 'edited' });
+    await syncInOrder(clientA, clientB);
+
+    expect(await clientB.loadNotes()).toMatchObject([{ id: note.id, body: 'edited' }]);
   });
 
   test('for a new note is cleared by a corrected edit', async ({ clientA, clientB }) => {

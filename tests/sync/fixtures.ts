@@ -14,6 +14,7 @@ interface Fixtures {
 /** One real server per file. Each test has a new account with two clients. */
 export const test = baseTest.extend<Fixtures>({
   baseUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest requires a destructuring pattern.
     async ({}, provide) => {
       const apiProcess = await startApiProcess();
       await provide(apiProcess.url);

@@ -57,35 +57,48 @@ function createTitleCondition(term: string): Condition {
   return joinConditions(conditions, 'OR');
 }
 
-function findMatches(
-  sql: SqlExecutor,
-  terms: string[],
-  { types, contextId, offset = 0 }: LocalSearchRequest,
-): Promise<MatchRow[]> {
+function createFilter(terms: string[], { types, contextId }: LocalSearchRequest): Condition {
   const conditions: Condition[] = [{ sql: 'deleted_at IS NULL', parameters: [] }];
-  const indexableTerms = terms.filter(isIndexable);
-  if (indexableTerms.length > 0) {
-    conditions.push({
-      sql: 'row_id IN (SELECT rowid FROM search_index WHERE search_index MATCH ?)',
-      parameters: [formatMatchQuery(indexableTerms)],
-    });
-  }
+  if (terms.some(isIndexable)) conditions.push({ sql: 'row_id IN index_matches', parameters: [] });
   if (types?.length) {
     conditions.push({ sql: `type IN ${JSON_LIST}`, parameters: [JSON.stringify(types)] });
   }
   if (contextId) {
-    conditions.push({
-      sql: `context_id = ${RESOLVED_CONTEXT_ID}`,
-      parameters: [contextId, contextId],
-    });
+    const parameters = [contextId, contextId];
+    conditions.push({ sql: `context_id = ${RESOLVED_CONTEXT_ID}`, parameters });
   }
-  conditions.push(...terms.filter((term) => !isIndexable(term)).map(createScanCondition));
-  const filter = joinConditions(conditions, 'AND');
-  const isTitleMatch = joinConditions(terms.map(createTitleCondition), 'AND');
+  return joinConditions(conditions, 'AND');
+}
+
+/**
+ * Walks the items from the newest, once for title matches and once for the others. Each walk ends
+ * when the page is full, so a term that is in most items costs no sort and no full scan.
+ */
+function findMatches(
+  sql: SqlExecutor,
+  terms: string[],
+  request: LocalSearchRequest,
+): Promise<MatchRow[]> {
+  const offset = request.offset ?? 0;
+  const filter = createFilter(terms, request);
+  const titleMatch = joinConditions(terms.map(createTitleCondition), 'AND');
+  const noTitleMatch = { ...titleMatch, sql: `NOT ${titleMatch.sql}` };
+  const scans = terms.filter((term) => !isIndexable(term)).map(createScanCondition);
+  const titleWalk = joinConditions([filter, titleMatch], 'AND');
+  const bodyWalk = joinConditions([filter, noTitleMatch, ...scans], 'AND');
+  const selectNewest = (condition: Condition): string => `SELECT * FROM (
+    SELECT id, type, title, search_text FROM items INDEXED BY items_by_time
+    WHERE ${condition.sql} ORDER BY listed_at DESC, id DESC LIMIT ${offset + SEARCH_PAGE_SIZE + 1})`;
   return sql.getAll<MatchRow>(
-    `SELECT id, type, title, search_text FROM items WHERE ${filter.sql}
-     ORDER BY ${isTitleMatch.sql} DESC, listed_at DESC LIMIT ? OFFSET ?`,
-    [...filter.parameters, ...isTitleMatch.parameters, SEARCH_PAGE_SIZE + 1, offset],
+    `WITH index_matches AS MATERIALIZED (SELECT rowid FROM search_index WHERE search_index MATCH ?)
+     ${selectNewest(titleWalk)} UNION ALL ${selectNewest(bodyWalk)} LIMIT ? OFFSET ?`,
+    [
+      formatMatchQuery(terms.filter(isIndexable)),
+      ...titleWalk.parameters,
+      ...bodyWalk.parameters,
+      SEARCH_PAGE_SIZE + 1,
+      offset,
+    ],
   );
 }
 
