@@ -59,9 +59,15 @@ class StoredTurn(TypedDict):
     createdAt: str | None
 
 
+def create_version_index() -> Index:
+    # The condition is always true, but only queries on version imply it. Without it, PostgreSQL
+    # serves key lookups from this index until it has statistics, and a first import is quadratic.
+    return Index(None, "user_id", "version", postgresql_where=text("version IS NOT NULL"))
+
+
 class Context(UserRecord):
     __tablename__ = "contexts"
-    __table_args__ = (Index(None, "user_id", "version"),)
+    __table_args__ = (create_version_index(),)
 
     name: Mapped[str]
     colour: Mapped[str]
@@ -83,7 +89,7 @@ class Item(UserRecord):
     """One row per item of any type. An item travels whole, so tabs and turns are stored in it."""
 
     __tablename__ = "items"
-    __table_args__ = (Index(None, "user_id", "version"),)
+    __table_args__ = (create_version_index(),)
     __mapper_args__ = {
         "polymorphic_on": "type",
         "polymorphic_abstract": True,
@@ -157,7 +163,7 @@ class Tombstone(UserRecord):
 
     __tablename__ = "tombstones"
     __table_args__ = (
-        Index(None, "user_id", "version"),
+        create_version_index(),
         Index(
             None,
             "user_id",

@@ -76,6 +76,14 @@ def create_chat(
     if tombstones and not is_user_initiated:
         return Outcome(MutationStatus.IGNORED)
     require_item_capacity(user)
+    for tombstone in tombstones:
+        if tombstone.id == capture.id:
+            db_session.delete(tombstone)
+    insert_item(db_session, user=user, item=build_chat(capture, user=user))
+    return Outcome(MutationStatus.APPLIED, capture.id)
+
+
+def build_chat(capture: ChatRecord, *, user: User) -> Chat:
     chat = Chat(
         **capture.model_dump(
             by_alias=False,
@@ -86,11 +94,7 @@ def create_chat(
         turns=[],
     )
     merge_capture(chat, capture, user=user)
-    for tombstone in tombstones:
-        if tombstone.id == capture.id:
-            db_session.delete(tombstone)
-    insert_item(db_session, user=user, item=chat)
-    return Outcome(MutationStatus.APPLIED, chat.id)
+    return chat
 
 
 def get_visible_state(chat: Chat) -> tuple[object, ...]:

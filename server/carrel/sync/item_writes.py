@@ -34,12 +34,16 @@ def require_item_capacity(user: User) -> None:
         raise ItemLimitError(f"item_count={user.item_count} reached limit={FREE_ITEM_LIMIT}")
 
 
-def insert_item(db_session: Session, *, user: User, item: Item) -> None:
+def assign_to_user(item: Item, *, user: User) -> None:
     item.user_id = user.id
-    item.context_id = resolve_item_context(db_session, user=user, context_id=item.context_id)
     item.version = allocate_sync_version(user)
     if item.deleted_at is None:
         user.item_count += 1
+
+
+def insert_item(db_session: Session, *, user: User, item: Item) -> None:
+    item.context_id = resolve_item_context(db_session, user=user, context_id=item.context_id)
+    assign_to_user(item, user=user)
     db_session.add(item)
     index_item(db_session, item=item)
 

@@ -20,7 +20,7 @@ from carrel.sync.outcomes import Outcome
 from carrel.sync.schemas import CreateItem, DeleteItem, PurgeItem, RestoreItem
 from carrel.sync.tabs import append_new_tabs
 
-SERVER_OWNED_FIELDS = {"deleted_at", "audio_key", "summary", "upload_state"}
+SERVER_OWNED_FIELDS = {"audio_key", "summary", "upload_state"}
 
 
 def build_item(
@@ -30,6 +30,7 @@ def build_item(
     | schemas.VoiceNoteRecord,
 ) -> Item:
     values = record.model_dump(by_alias=False, exclude={"tabs", *SERVER_OWNED_FIELDS})
+    values["deleted_at"] = get_server_time() if record.deleted_at else None
     match record:
         case schemas.NoteRecord():
             return Note(**values)
@@ -47,13 +48,9 @@ def create_item(db_session: Session, *, user: User, mutation: CreateItem) -> Out
         return Outcome(MutationStatus.IGNORED, record.id)
     if isinstance(record, schemas.ChatRecord):
         return save_capture(db_session, user=user, capture=record, is_user_initiated=False)
-    item = build_item(record)
-    if record.deleted_at is None:
-        require_item_capacity(user)
-    else:
-        item.deleted_at = get_server_time()
-    insert_item(db_session, user=user, item=item)
-    return Outcome(MutationStatus.APPLIED, item.id)
+    require_item_capacity(user)
+    insert_item(db_session, user=user, item=build_item(record))
+    return Outcome(MutationStatus.APPLIED, record.id)
 
 
 def delete_item(db_session: Session, *, user: User, mutation: DeleteItem) -> Outcome:

@@ -1,11 +1,13 @@
-"""Applying a batch of mutations: in order, at most once each, and each in its own savepoint."""
+"""Applying a batch of mutations: in order, at most once each, and independently of failures."""
 
-from collections.abc import Sequence
+import logging
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import insert, select
+from sqlalchemy.exc import DataError, IntegrityError
 from sqlalchemy.orm import Session
 
 from carrel.accounts.models import User
@@ -15,6 +17,7 @@ from carrel.errors import CarrelError
 from carrel.schemas import ApiModel, ErrorBody
 from carrel.sync import chats, contexts, items, schemas, tabs
 from carrel.sync.account_settings import update_account
+from carrel.sync.bulk_creation import Creation, create_new_items
 from carrel.sync.item_updates import update_item
 from carrel.sync.models import IdempotencyRecord, MutationStatus
 from carrel.sync.outcomes import InvalidMutationError, ItemLimitError, Outcome
@@ -23,6 +26,10 @@ from carrel.sync.scopes import require_permission
 
 MUTATION_ADAPTER: TypeAdapter[Mutation] = TypeAdapter(Mutation)
 MAX_REPORTED_ERROR_COUNT = 5
+# Caused by a mutation's values, so a retry would fail again and block the device's other changes.
+REFUSED_ROW_ERRORS = (DataError, IntegrityError)
+
+logger = logging.getLogger(__name__)
 
 
 class MutationIdentity(ApiModel):
@@ -58,9 +65,18 @@ def parse_mutation_id(raw_mutation: object) -> UUID | None:
 
 
 def get_item_id(mutation: Mutation) -> UUID | None:
-    if isinstance(mutation, schemas.CreateItem | schemas.CaptureChat):
+    if isinstance(mutation, Creation):
         return mutation.item.id
     return mutation.item_id if isinstance(mutation, schemas.ItemMutation) else None
+
+
+def get_leading_creations(mutations: Sequence[ParsedMutation]) -> Iterator[Creation]:
+    """Yield the creations that no other kind of mutation precedes, and so none can affect."""
+    for mutation in mutations:
+        if isinstance(mutation, Creation):
+            yield mutation
+        elif not isinstance(mutation, MalformedMutation):
+            return
 
 
 def apply_mutations(
@@ -68,7 +84,10 @@ def apply_mutations(
 ) -> list[Outcome]:
     """Return one outcome per mutation. The caller holds the lock on user."""
     stored_outcomes = load_outcomes(db_session, user=user, mutations=mutations)
-    new_outcomes: dict[UUID, Outcome] = {}
+    creations = [
+        m for m in get_leading_creations(mutations) if m.mutation_id not in stored_outcomes
+    ]
+    new_outcomes = try_bulk_creation(db_session, user=user, scope=scope, creations=creations)
     rejections: dict[UUID | None, Outcome] = {}
     outcomes = []
     for mutation in mutations:
@@ -117,6 +136,19 @@ def store_outcomes(db_session: Session, *, user: User, outcomes: dict[UUID, Outc
     )
 
 
+def try_bulk_creation(
+    db_session: Session, *, user: User, scope: AuthScope, creations: Sequence[Creation]
+) -> dict[UUID, Outcome]:
+    if not creations:
+        return {}
+    try:
+        with db_session.begin_nested():
+            return create_new_items(db_session, user=user, scope=scope, creations=creations)
+    except REFUSED_ROW_ERRORS:
+        # Applying the creations one by one isolates the one that PostgreSQL refuses.
+        return {}
+
+
 def try_mutation(
     db_session: Session, *, user: User, scope: AuthScope, mutation: Mutation
 ) -> Outcome:
@@ -128,6 +160,12 @@ def try_mutation(
         return Outcome(MutationStatus.LIMIT_EXCEEDED, get_item_id(mutation))
     except CarrelError as error:
         return Outcome(MutationStatus.INVALID, error=ErrorBody(code=error.code, message=str(error)))
+    except REFUSED_ROW_ERRORS:
+        logger.exception("Mutation was refused", extra={"mutation_id": mutation.mutation_id})
+        message = f"the database refused mutation_id={mutation.mutation_id}"
+        return Outcome(
+            MutationStatus.INVALID, error=ErrorBody(code=InvalidMutationError.code, message=message)
+        )
 
 
 def apply_mutation(db_session: Session, *, user: User, mutation: Mutation) -> Outcome:

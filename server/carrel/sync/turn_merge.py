@@ -64,6 +64,8 @@ def add_missing_turns(stored: Turns, captured: Turns) -> list[StoredTurn]:
 
 def get_following_turns(stored: Turns, captured: Turns) -> Turns:
     """Return the stored turns that come after the last turn of captured, if that one is stored."""
+    if not stored:
+        return []
     *matches, _ = align_turns(stored, captured).get_matching_blocks()
     if not matches or matches[-1].b + matches[-1].size < len(captured):
         return []

@@ -104,7 +104,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_contexts")),
     )
     op.create_index(
-        op.f("ix_contexts_user_id_version"), "contexts", ["user_id", "version"], unique=False
+        op.f("ix_contexts_user_id_version"),
+        "contexts",
+        ["user_id", "version"],
+        postgresql_where="version IS NOT NULL",
     )
     op.create_table(
         "items",
@@ -199,4 +202,9 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("conversation_id IS NOT NULL"),
     )
-    op.create_index(op.f("ix_items_user_id_version"), "items", ["user_id", "version"], unique=False)
+    op.create_index(
+        op.f("ix_items_user_id_version"),
+        "items",
+        ["user_id", "version"],
+        postgresql_where="version IS NOT NULL",
+    )

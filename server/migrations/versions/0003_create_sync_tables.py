@@ -51,7 +51,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "id"),
     )
-    op.create_index("ix_tombstones_user_id_version", "tombstones", ["user_id", "version"])
+    op.create_index(
+        "ix_tombstones_user_id_version",
+        "tombstones",
+        ["user_id", "version"],
+        postgresql_where="version IS NOT NULL",
+    )
     op.create_index(
         "ix_tombstones_user_id_conversation_hash",
         "tombstones",

@@ -3,34 +3,24 @@
 The two apps share only the database, like two replicas.
 """
 
-import socket
 from contextlib import ExitStack
-from threading import Thread
 
 import httpx2
 import pytest
-import uvicorn
 from sqlalchemy import text
 
 from carrel.app import create_app
 from carrel.database import POOL_SIZE
 from tests.support import library
+from tests.support.live_server import serve_app
 
 LISTENERS = "pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'"
 
 
 @pytest.fixture
 def replica_url(settings, services):
-    config = uvicorn.Config(
-        create_app(settings, services), log_config=None, timeout_graceful_shutdown=5
-    )
-    server = uvicorn.Server(config)
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        thread = Thread(target=server.run, args=([server_socket],))
-        thread.start()
-        yield f"http://127.0.0.1:{server_socket.getsockname()[1]}"
-        server.should_exit = True
-        thread.join()
+    with serve_app(create_app(settings, services)) as url:
+        yield url
 
 
 @pytest.fixture

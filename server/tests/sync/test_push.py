@@ -1,6 +1,7 @@
 import json
 
 import pytest
+from sqlalchemy import text
 
 from carrel.sync.schemas import PushResponse
 from tests.support import library
@@ -112,6 +113,25 @@ def test_mutation_that_fails_midway_leaves_no_partial_change(client):
     assert (page["items"][0], page["account"]["itemCount"]) == (trashed_chat, 1)
 
 
+@pytest.fixture
+def refused_title(session_factory):
+    """A title that passes validation, and that the database refuses."""
+    with session_factory.begin() as db_session:
+        db_session.execute(text("ALTER TABLE items ADD CONSTRAINT refusal CHECK (title <> 'no')"))
+    yield "no"
+    with session_factory.begin() as db_session:
+        db_session.execute(text("ALTER TABLE items DROP CONSTRAINT refusal"))
+
+
+def test_row_that_the_database_refuses_does_not_fail_its_batch(client, refused_title):
+    notes = [build_note(), build_note(title=refused_title), build_note()]
+
+    response = post_push(client, *(build_mutation("createItem", item=note) for note in notes))
+
+    assert get_statuses(response) == ["applied", "invalid", "applied"]
+    assert library.pull(client)["account"]["itemCount"] == 2
+
+
 def test_invalid_mutation_can_succeed_on_retry(client):
     note = build_note()
     edit = library.build_update(note, body="edited")
@@ -205,3 +225,22 @@ def test_weekly_backup_cannot_be_switched_on_without_pro(client):
     result = push(client, build_mutation("updateAccount", changes={"weeklyBackup": True}))
 
     assert (result["status"], result["record"]["weeklyBackup"]) == ("ignored", False)
+
+
+def test_import_batch_gives_each_item_its_own_status(client):
+    stored_note, new_note = library.create_note(client), build_note()
+    library.capture_chat(client, conversation_id="stored")
+    library.purge_item(client, library.capture_chat(client, conversation_id="purged"))
+    expected_statuses = [
+        (build_mutation("createItem", item=new_note), "applied"),
+        (build_mutation("createItem", item=new_note), "ignored"),
+        (build_mutation("createItem", item=stored_note), "ignored"),
+        (build_mutation("createItem", item=library.build_bookmark("ftp://a")), "invalid"),
+        (library.build_capture(conversation_id="stored"), "ignored"),
+        (library.build_capture(conversation_id="purged"), "ignored"),
+        (library.build_capture(conversation_id="new"), "applied"),
+        (library.build_capture(conversation_id="new"), "ignored"),
+    ]
+    mutations, statuses = zip(*expected_statuses, strict=True)
+
+    assert get_statuses(post_push(client, *mutations)) == list(statuses)
