@@ -3,6 +3,7 @@ import { MAX_TAB_COUNT } from '../../common/limits';
 import { createTabs, type Link } from '../../common/sync/tabs';
 import { truncateText } from '../../common/text';
 import { getDisplayHost, sanitizeWebUrl } from '../../common/url';
+import { formatTitle } from '../sites/chat';
 import { createContentId } from '../sites/ids';
 import { createSkippedEntry } from './chatEntry';
 import { limitRecordLength } from './recordLimit';
@@ -14,9 +15,12 @@ const SEPARATOR = /\s\|(?:\s|$)/;
 
 async function* readLines(chunks: AsyncIterable<string>): AsyncGenerator<string> {
   let remainder = '';
+  let endsWithCarriageReturn = false;
   let lineCount = 0;
   for await (const chunk of limitRecordLength(chunks, () => lineCount)) {
-    const lines = chunk.split('\n');
+    // A CRLF can be split between two chunks.
+    const lines = (endsWithCarriageReturn ? chunk.replace(/^\n/, '') : chunk).split(/\r\n?|\n/);
+    endsWithCarriageReturn = chunk.endsWith('\r');
     lines[0] = remainder + lines[0];
     remainder = lines.pop() ?? '';
     lineCount += lines.length;
@@ -30,7 +34,7 @@ function parseLine(line: string): Link | null {
   const url = sanitizeWebUrl(line.slice(0, match?.index));
   return url === null
     ? null
-    : { url, title: match ? line.slice(match.index + match[0].length) : '' };
+    : { url, title: match ? formatTitle(line.slice(match.index + match[0].length)) : '' };
 }
 
 function createSessionEntry(

@@ -136,6 +136,10 @@ describe('OneTab', () => {
     ]);
   });
 
+  test('a lone carriage return ends a line', async () => {
+    expect(await parse(ONE_TAB_TEXT.replaceAll('\n', '\r'))).toEqual(await parse(ONE_TAB_TEXT));
+  });
+
   test('a group over the tab limit is split', async () => {
     const lines = Array.from(
       { length: MAX_TAB_COUNT + 1 },

@@ -25,7 +25,11 @@ const JSON_EXPORTS = [
   buildPerplexityExport(PRICING_CHAT),
   buildGrokExport(PRICING_CHAT),
 ];
-const TEXTS = [...JSON_EXPORTS.map((value) => JSON.stringify(value)), BOOKMARKS_HTML, ONE_TAB_TEXT];
+const TEXTS = [
+  ...JSON_EXPORTS.map((value) => JSON.stringify(value)),
+  BOOKMARKS_HTML,
+  ONE_TAB_TEXT.replaceAll('\n', '\r\n'),
+];
 
 /** Includes unpaired surrogates, which exports contain. */
 const codeUnit = fc.oneof(

@@ -1,27 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { FREE_ITEM_LIMIT } from '../../common/limits';
-import {
-  buildChatGptConversation,
-  PRICING_CHAT,
-  START_TIME,
-} from '../../tests/fixtures/conversations';
-import { BOOKMARKS_HTML, createFile } from '../../tests/fixtures/files';
+import { buildChatGptConversation, PRICING_CHAT } from '../../tests/fixtures/conversations';
+import { BOOKMARKS_HTML, createChatGptExport, createFile } from '../../tests/fixtures/files';
 import { parseExport } from './parseExport';
 import { planImport } from './plan';
 import { runImport } from './runImport';
 import { scanFiles } from './scan';
 
 const PRO_ACCOUNT = { plan: 'pro', itemCount: 0, chatFullTextSync: true };
-
-/** The chat with the highest index is the newest. */
-function createExport(chatCount) {
-  return createFile(
-    Array.from({ length: chatCount }, (_, index) =>
-      buildChatGptConversation({ ...PRICING_CHAT, id: `c${index}`, startTime: START_TIME + index }),
-    ),
-  );
-}
 
 async function importFiles(files, { saved = {}, status = 'applied', onBatch, signal } = {}) {
   const scan = await scanFiles(files, { canTitleFromPrompt: true });
@@ -52,7 +39,7 @@ async function importFiles(files, { saved = {}, status = 'applied', onBatch, sig
 test('a free account gets the newest chats that fit', async () => {
   const account = { ...PRO_ACCOUNT, plan: 'free', itemCount: FREE_ITEM_LIMIT - 2 };
 
-  const { sentItems } = await importFiles([createExport(5)], { saved: { account } });
+  const { sentItems } = await importFiles([createChatGptExport(5)], { saved: { account } });
 
   expect(sentItems.map(({ conversationId }) => conversationId)).toEqual(['c3', 'c4']);
 });
@@ -64,7 +51,7 @@ test.each([
   ['is sent if it is partial', { isPartial: true }, 1],
   ['is sent if it has no text', { fullTextStored: false }, 1],
 ])('a chat that is already stored %s', async (_outcome, fields, expectedCount) => {
-  const file = createExport(1);
+  const file = createChatGptExport(1);
   const chats = (await parseExport(file)).items.map((chat) => ({ ...chat, ...fields }));
 
   expect((await importFiles([file], { saved: { chats } })).sentItems).toHaveLength(expectedCount);
@@ -94,15 +81,15 @@ test('of two exports of one chat, only the later version is sent', async () => {
 });
 
 test('items are sent in bounded batches', async () => {
-  expect((await importFiles([createExport(250)])).batches.map(({ length }) => length)).toEqual([
-    100, 100, 50,
-  ]);
+  expect(
+    (await importFiles([createChatGptExport(250)])).batches.map(({ length }) => length),
+  ).toEqual([100, 100, 50]);
 });
 
 test('an item that the server refuses is reported by title', async () => {
-  const { report } = await importFiles([createExport(1)], { status: 'invalid' });
+  const { report } = await importFiles([createChatGptExport(1)], { status: 'invalid' });
 
-  expect(report.skipped).toEqual([{ reason: 'refused', count: 1, labels: [PRICING_CHAT.title] }]);
+  expect(report.skipped).toEqual([{ reason: 'refused', count: 1, labels: ['Pricing, round 1'] }]);
 });
 
 test('nothing more is sent after cancelling', async () => {
@@ -114,7 +101,7 @@ test('nothing more is sent after cancelling', async () => {
   }
 
   await expect(
-    importFiles([createExport(250)], { onBatch, signal: controller.signal }),
+    importFiles([createChatGptExport(250)], { onBatch, signal: controller.signal }),
   ).rejects.toThrow();
 
   expect(batchCount).toBe(1);

@@ -6,6 +6,8 @@ import { createChatId } from './ids';
 import { collapseWhitespace } from './markdown';
 import type { Conversation } from './types';
 
+const CONTROL_CHARACTER = /\p{Cc}/gu;
+
 interface ChatOptions {
   site: ChatSite;
   sourceUrl: string;
@@ -15,7 +17,15 @@ interface ChatOptions {
 }
 
 export function formatTitle(text: string): string {
-  return truncateText(collapseWhitespace(text), MAX_TITLE_LENGTH).trimEnd();
+  return truncateText(
+    collapseWhitespace(text.replace(CONTROL_CHARACTER, ' ')),
+    MAX_TITLE_LENGTH,
+  ).trimEnd();
+}
+
+/** The sites write the user as "human" or "user", in either case. */
+export function parseRole(sender: string): Turn['role'] {
+  return /^\s*(?:human|user)\b/i.test(sender) ? 'user' : 'assistant';
 }
 
 /** Drops turns without text, and gives a turn without an id its index as one. */

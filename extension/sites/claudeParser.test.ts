@@ -26,6 +26,12 @@ test('messages without parent links keep the order of the file', () => {
   ]);
 });
 
+test('a sender is recognised in any case', () => {
+  const { turns } = parseClaudeConversation({ chat_messages: [{ sender: 'Human', text: 'Hi' }] });
+
+  expect(turns[0].role).toBe('user');
+});
+
 test('a retried answer replaces the earlier one', () => {
   expect(
     parseMessages(

@@ -1,6 +1,6 @@
 /** Parses a Claude conversation, which has the same shape in the site's JSON and in an export. */
 import { findActiveBranch } from './branches';
-import { keepVisibleTurns } from './chat';
+import { keepVisibleTurns, parseRole } from './chat';
 import { getArray, getString, getTime, getValue } from './json';
 import {
   type Artifact,
@@ -107,7 +107,7 @@ export function parseClaudeConversation(record: unknown): Conversation {
     isTemporary: getValue(record, 'is_temporary') === true,
     turns: keepVisibleTurns(
       branch.map(({ id, createdAt, message }) =>
-        getString(message, 'sender') === 'human'
+        parseRole(getString(message, 'sender')) === 'user'
           ? {
               id,
               createdAt,

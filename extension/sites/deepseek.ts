@@ -1,5 +1,5 @@
 import { findActiveBranch } from './branches';
-import { keepVisibleTurns } from './chat';
+import { keepVisibleTurns, parseRole } from './chat';
 import { getArray, getString, getTime, getValue, parseEmbeddedJson } from './json';
 import { formatAttachment, formatCitation, joinBlocks, transformProse } from './markdown';
 import { createIdGetter } from './pageMetadata';
@@ -78,7 +78,7 @@ function parseConversation(response: unknown): Conversation {
           return {
             id,
             createdAt,
-            role: getString(message, 'role') === 'USER' ? 'user' : 'assistant',
+            role: parseRole(getString(message, 'role')),
             markdown,
           };
         },

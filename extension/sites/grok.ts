@@ -1,6 +1,6 @@
 import type { Turn } from '../../common/api/types';
 import { findActiveBranch, type MessageNode } from './branches';
-import { keepVisibleTurns } from './chat';
+import { keepVisibleTurns, parseRole } from './chat';
 import { getArray, getString, getTime, getValue, parseEmbeddedJson } from './json';
 import { formatAttachment, formatSourceLink, joinBlocks, replaceArtifactTags } from './markdown';
 import { requestJson } from './requests';
@@ -51,7 +51,7 @@ function formatAnswer(response: unknown): string {
 }
 
 function createTurn({ id, createdAt, message }: MessageNode): Turn {
-  if (getString(message, 'sender').toLowerCase() !== 'human') {
+  if (parseRole(getString(message, 'sender')) === 'assistant') {
     return { id, createdAt, role: 'assistant', markdown: formatAnswer(message) };
   }
   const files = getArray(getField(message, 'fileAttachmentsMetadata')).map((file) =>
