@@ -12,6 +12,7 @@ MAX_QUOTATION_COUNT = 3
 MIN_TERM_LENGTH = 4
 TERM_PREFIX_LENGTH = 5
 RESUME_POLL_SECONDS = 0.005
+SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])\s+|\n+")
 
 
 class QuotingLanguageModel:
@@ -64,16 +65,21 @@ def compose_answer(request_json: str) -> str:
         return " ".join(split_sentences(request["transcript"])[:MAX_QUOTATION_COUNT])
 
     question_terms = extract_terms(request["question"])
-    quotations = []
+    scored_lines = []
     for source in request["sources"]:
         sentences = split_sentences(source["text"]) or [source["title"]]
         sentence = max(sentences, key=lambda text: len(extract_terms(text) & question_terms))
-        quotations.append(f"- {sentence} [{source['number']}]")
-    return "Here is what your library says:\n\n" + "\n".join(quotations[:MAX_QUOTATION_COUNT])
+        is_statement = " " in sentence and not sentence.endswith("?")
+        match_count = len(extract_terms(f"{source['title']} {sentence}") & question_terms)
+        scored_lines.append(((is_statement, match_count), f"- {sentence} [{source['number']}]"))
+    # The sort is stable, so equal scores keep the order of retrieval.
+    scored_lines.sort(key=lambda scored_line: scored_line[0], reverse=True)
+    lines = [line for _, line in scored_lines[:MAX_QUOTATION_COUNT]]
+    return "Here is what your library says:\n\n" + "\n".join(lines)
 
 
 def split_sentences(text: str) -> list[str]:
-    parts = (part.strip("#>*-|` ") for part in re.split(r"(?<=[.!?])\s+|\n+", text))
+    parts = (part.strip("#>-| ") for part in SENTENCE_BOUNDARY.split(re.sub(r"[*`]", "", text)))
     return [part for part in parts if part]
 
 

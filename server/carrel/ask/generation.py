@@ -89,8 +89,13 @@ class GenerationRunner:
             citations = await asyncio.to_thread(self._store_and_charge, job, generated)
         # An exception that left this task would cancel every other job in task_group.
         except Exception as error:
-            code = error.code if isinstance(error, CarrelError) else "server_error"
-            logger.exception("Generation failed", extra={"ask_id": ask_id, "code": code})
+            # Only Carrel's own messages are known to hold no content.
+            code, reason = (
+                (error.code, str(error))
+                if isinstance(error, CarrelError)
+                else ("server_error", None)
+            )
+            logger.exception("Generation failed", extra={"ask_id": ask_id, "reason": reason})
             await asyncio.to_thread(self._release_credit, job.reservation)
             emit_event(ErrorEvent(code=code))
             return

@@ -2,8 +2,6 @@
 
 import asyncio
 import json
-import threading
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
 import openai
 import pytest
@@ -16,50 +14,13 @@ from carrel.ask.language_model import (
 )
 from carrel.ask.openai_compatible import OpenAiCompatibleModel, create_language_model
 from carrel.settings import Settings
-
-DONE = "data: [DONE]\n\n"
-
-
-def format_event(payload):
-    return f"data: {json.dumps(payload)}\n\n"
-
-
-def format_chunk(*, finish_reason=None, **delta):
-    return format_event({"choices": [{"index": 0, "delta": delta, "finish_reason": finish_reason}]})
-
-
-STOP = format_chunk(finish_reason="stop")
-
-
-class ProviderHandler(BaseHTTPRequestHandler):
-    def do_POST(self):
-        body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
-        self.server.requests.append({"path": self.path, "headers": self.headers, "body": body})
-        responses = self.server.responses
-        status_code, text = responses.pop(0) if len(responses) > 1 else responses[0]
-        self.send_response(status_code)
-        is_stream = status_code == 200
-        self.send_header("Content-Type", "text/event-stream" if is_stream else "application/json")
-        self.send_header("retry-after-ms", "1")
-        self.end_headers()
-        self.wfile.write(text.encode())
-        self.server.may_close.wait()
-
-    def log_message(self, *arguments):
-        pass
+from tests.support.model_provider import DONE, STOP, format_chunk, format_event, run_model_provider
 
 
 @pytest.fixture
 def provider():
-    with ThreadingHTTPServer(("127.0.0.1", 0), ProviderHandler) as server:
-        server.requests = []
-        server.may_close = threading.Event()
-        server.may_close.set()
-        server.base_url = f"http://127.0.0.1:{server.server_port}/v1"
-        threading.Thread(target=server.serve_forever, args=[0.01]).start()
-        yield server
-        server.may_close.set()
-        server.shutdown()
+    with run_model_provider() as provider:
+        yield provider
 
 
 def create_settings(**values):

@@ -61,5 +61,5 @@ export function AnswerActions({ exchange: { request, text } }: AnswerActionsProp
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.sm },
 });

@@ -96,7 +96,7 @@ export function AskScreen({ navigation, route }: AskScreenProps): ReactElement {
 
   function getPlaceholder(): string {
     if (preset) return PRESETS[preset].placeholder;
-    if (conversation.previousAskId) return 'Ask a follow-up';
+    if (conversation.previousAskId || conversation.isStreaming) return 'Ask a follow-up';
     return itemId ? 'Ask about this item' : 'Ask about anything you saved';
   }
 

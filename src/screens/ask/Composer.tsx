@@ -85,7 +85,7 @@ export function Composer({
             <Chip
               label={scope.label}
               accessibilityLabel={`Answer from: ${scope.label}`}
-              icon={scope.fields.itemIds && 'document-outline'}
+              icon={scope.fields.itemIds ? 'document-outline' : undefined}
               dotColour={scope.dotColour}
               trailingIcon="chevron-down"
               onPress={onChangeScope}

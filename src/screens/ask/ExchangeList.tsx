@@ -28,8 +28,8 @@ interface ExchangeListProps {
 
 export function ExchangeList({ exchanges, onRetry, onPreview }: ExchangeListProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const isNearBottomRef = useRef(true);
-  const revealedAskIdRef = useRef<string | null>(null);
+  const scrollPositionRef = useRef({ offsetY: 0, isNearBottom: true });
+  const lastQuestionRef = useRef({ askId: '', offsetY: 0 });
   const lastExchange = exchanges.at(-1);
   const status = lastExchange?.status;
 
@@ -41,21 +41,29 @@ export function ExchangeList({ exchanges, onRetry, onPreview }: ExchangeListProp
   function trackPosition({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    isNearBottomRef.current = distance < NEAR_BOTTOM_DISTANCE;
+    scrollPositionRef.current = {
+      offsetY: contentOffset.y,
+      isNearBottom: distance < NEAR_BOTTOM_DISTANCE,
+    };
   }
 
-  /** Following stops before the sources are added, which would push the answer out of view. */
-  function followStream(): void {
-    if (status !== 'answered' && isNearBottomRef.current) {
-      scrollViewRef.current?.scrollToEnd({ animated: false });
-    }
+  function scrollToLastQuestion(): void {
+    scrollViewRef.current?.scrollTo({ y: lastQuestionRef.current.offsetY, animated: false });
   }
 
-  function revealLastExchange({ askId }: Exchange, offsetY: number): void {
-    if (askId !== lastExchange?.askId || askId === revealedAskIdRef.current) return;
-    revealedAskIdRef.current = askId;
-    isNearBottomRef.current = true;
-    scrollViewRef.current?.scrollTo({ y: offsetY - spacing.sm, animated: false });
+  function followAnswer(): void {
+    const { offsetY, isNearBottom } = scrollPositionRef.current;
+    if (!isNearBottom) return;
+    if (status !== 'answered') scrollViewRef.current?.scrollToEnd({ animated: false });
+    // The sources under a complete answer must not push its beginning out of view.
+    else if (offsetY < lastQuestionRef.current.offsetY) scrollToLastQuestion();
+  }
+
+  function revealLastExchange({ askId }: Exchange, layoutY: number): void {
+    if (askId !== lastExchange?.askId) return;
+    const isNewExchange = askId !== lastQuestionRef.current.askId;
+    lastQuestionRef.current = { askId, offsetY: layoutY - spacing.sm };
+    if (isNewExchange) scrollToLastQuestion();
   }
 
   function renderResponse(exchange: Exchange): ReactElement | null {
@@ -79,7 +87,7 @@ export function ExchangeList({ exchanges, onRetry, onPreview }: ExchangeListProp
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={trackPosition}
-      onContentSizeChange={followStream}
+      onContentSizeChange={followAnswer}
       contentContainerStyle={styles.content}
     >
       {exchanges.map((exchange) => (

@@ -6,6 +6,7 @@ import { formatCount } from '../../../common/text';
 import type { QuestionRequest } from '../../api/ask';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Sheet } from '../../components/Sheet';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
@@ -16,7 +17,6 @@ import { spacing } from '../../theme';
 import { getErrorText } from '../../utils/errorText';
 import { buildBrief, describeAuthor } from './answerText';
 import { formatQuestion } from './presets';
-import { SourceCard } from './SourceCard';
 
 interface PreviewSheetProps {
   request: QuestionRequest;
@@ -33,7 +33,8 @@ function describePreview(request: QuestionRequest, sourceCount: number): string 
 export function PreviewSheet({ request, onClose }: PreviewSheetProps): ReactElement {
   const { copyText } = useDeviceActions();
   const preview = useSourcePreview(request);
-  const { data: items } = useItemSummaries(preview.data?.map(({ itemId }) => itemId) ?? []);
+  const itemIds = [...new Set(preview.data?.map(({ itemId }) => itemId))];
+  const { data: items } = useItemSummaries(itemIds);
   const sources = (preview.data ?? []).map((source) => {
     const item = items?.find(({ id }) => id === source.itemId);
     const date = format(source.sourceCreatedAt, 'd MMM yyyy');
@@ -43,6 +44,27 @@ export function PreviewSheet({ request, onClose }: PreviewSheetProps): ReactElem
   function copyBrief(): void {
     copyText(buildBrief(formatQuestion(request), sources));
     onClose();
+  }
+
+  function renderItem(itemId: string): ReactElement {
+    const passages = sources.filter((source) => source.itemId === itemId);
+    return (
+      <Card key={itemId} style={styles.passages}>
+        <Text variant="cardTitle">{passages[0]?.title}</Text>
+        {passages.map(({ attribution, text }, index) => (
+          <View key={index}>
+            {attribution !== passages[index - 1]?.attribution && (
+              <Text variant="metadata" color="accentText" style={styles.attribution}>
+                {attribution}
+              </Text>
+            )}
+            <Text variant="preview" color="textSecondary">
+              {text}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    );
   }
 
   return (
@@ -76,22 +98,14 @@ export function PreviewSheet({ request, onClose }: PreviewSheetProps): ReactElem
           {describePreview(request, sources.length)}
         </Text>
       )}
-      <View style={styles.sources}>
-        {sources.map(({ title, attribution, text }, index) => (
-          <SourceCard
-            key={index}
-            citationNumber={index + 1}
-            title={title}
-            attribution={attribution}
-            text={text}
-          />
-        ))}
-      </View>
+      <View style={styles.items}>{itemIds.map(renderItem)}</View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   loading: { paddingVertical: spacing.xxl },
-  sources: { gap: spacing.sm },
+  items: { gap: spacing.sm },
+  passages: { gap: spacing.sm },
+  attribution: { marginBottom: 2 },
 });
