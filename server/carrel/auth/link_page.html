@@ -48,6 +48,7 @@
       p {
         margin: 0 0 1rem;
         color: var(--text-secondary);
+        text-wrap: balance;
       }
       #open-app {
         display: block;
@@ -82,7 +83,7 @@
 <h1>Finish signing in</h1>
       <p id="without-code">Type the code from your email into the app.</p>
       <div id="with-code" hidden>
-        <p>Carrel should open by itself.</p>
+        <p>Continue in the app.</p>
         <a id="open-app">Open Carrel</a>
         <p>Signing in on another device? Type this code there.</p>
         <p id="code"></p>
@@ -99,6 +100,8 @@
         document.getElementById('without-code').hidden = true;
         addEventListener('load', () => location.assign(appUrl));
       }
+      // A second link opened in this tab changes only the fragment.
+      addEventListener('hashchange', () => location.reload());
     </script>
   </body>
 </html>

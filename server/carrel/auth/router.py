@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Path, Request
 from fastapi.responses import HTMLResponse
 
+from carrel.accounts.versions import lock_user
 from carrel.auth.apple_sign_in import AppleKeys, find_or_create_apple_user, verify_identity_token
 from carrel.auth.auth_sessions import list_auth_sessions, revoke_auth_session
 from carrel.auth.dependencies import IP_RATE_LIMIT, AnyCaller, AppCaller, CurrentUser
@@ -103,6 +104,7 @@ def sign_in_with_apple(
 def create_pairing_code(
     user: CurrentUser, db_session: DbSession, settings: AppSettings
 ) -> PairingCodeResponse:
+    user = lock_user(db_session, user_id=user.id)
     response = issue_pairing_code(db_session, settings=settings, user=user)
     db_session.commit()
     return response
