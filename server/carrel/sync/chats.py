@@ -1,5 +1,6 @@
 """The captureChat mutation. A chat is unique by (site, conversation_id)."""
 
+from datetime import datetime
 from typing import cast
 
 from sqlalchemy import or_, select
@@ -109,12 +110,12 @@ def get_visible_state(chat: Chat) -> tuple[object, ...]:
     )
 
 
+def is_earlier(time: datetime | None, other_time: datetime | None) -> bool:
+    return time is not None and other_time is not None and time < other_time
+
+
 def merge_capture(chat: Chat, capture: ChatRecord, *, user: User) -> None:
-    is_older = (
-        capture.source_updated_at is not None
-        and chat.source_updated_at is not None
-        and capture.source_updated_at < chat.source_updated_at
-    )
+    is_older = is_earlier(capture.source_updated_at, chat.source_updated_at)
     has_complete_turns = bool(chat.turns) and not chat.is_partial
     if not is_older and not (capture.is_partial and has_complete_turns):
         merge_labels(chat, capture)
@@ -147,17 +148,25 @@ def merge_partial_turns(chat: Chat, capture: ChatRecord, turns: list[StoredTurn]
 
 
 def merge_complete_turns(chat: Chat, capture: ChatRecord, turns: list[StoredTurn]) -> None:
-    is_known_newer = capture.source_updated_at is not None and all(
-        time is None or time < capture.source_updated_at
+    capture_time = capture.source_updated_at
+    is_known_newer = capture_time is not None and all(
+        time is None or time < capture_time
         for time in (chat.source_updated_at, chat.partially_captured_at)
     )
+    has_gap = False
     if is_known_newer:
         chat.partially_captured_at = None
-    else:
+    elif chat.turns:
         # The capture may be an export from before the conversation continued.
-        turns = [*turns, *turn_merge.get_following_turns(chat.turns, turns)]
-    chat.source_updated_at = capture.source_updated_at or chat.source_updated_at
-    chat.is_partial = False
+        stored_ending, captured_ending = turn_merge.get_unmatched_endings(chat.turns, turns)
+        predates_page = is_earlier(capture_time, chat.partially_captured_at)
+        has_gap = predates_page and turn_merge.are_distinct_turns(stored_ending, captured_ending)
+        if has_gap or not captured_ending:
+            turns = [*turns, *stored_ending]
+    # A repeated import does not close the gap that it left the first time.
+    is_repeated = capture_time is not None and capture_time == chat.source_updated_at
+    chat.is_partial = has_gap or (chat.is_partial and is_repeated and turns == chat.turns)
+    chat.source_updated_at = capture_time or chat.source_updated_at
     set_turns(chat, turns)
 
 

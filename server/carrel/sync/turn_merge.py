@@ -18,10 +18,13 @@ def has_derived_ids(*turn_lists: Turns) -> bool:
     return any(turn["id"].startswith(DERIVED_ID_PREFIX) for turns in turn_lists for turn in turns)
 
 
+def get_plain_text(turn: StoredTurn) -> str:
+    """Return the text without the markup in which a page and a site's API differ."""
+    return NON_WORD_CHARACTERS.sub("", turn["markdown"]).casefold() or turn["markdown"]
+
+
 def get_text_key(turn: StoredTurn) -> Hashable:
-    """Return a key that ignores the markup in which a page and a site's API differ."""
-    words = NON_WORD_CHARACTERS.sub("", turn["markdown"]).casefold()
-    return turn["role"], words or turn["markdown"]
+    return turn["role"], get_plain_text(turn)
 
 
 def align_turns(stored: Turns, captured: Turns) -> SequenceMatcher[Hashable]:
@@ -62,14 +65,20 @@ def add_missing_turns(stored: Turns, captured: Turns) -> list[StoredTurn]:
     return merged
 
 
-def get_following_turns(stored: Turns, captured: Turns) -> Turns:
-    """Return the stored turns that come after the last turn of captured, if that one is stored."""
-    if not stored:
-        return []
+def get_unmatched_endings(stored: Turns, captured: Turns) -> tuple[Turns, Turns]:
+    """Return the turns of stored and of captured that come after their last shared turn."""
     *matches, _ = align_turns(stored, captured).get_matching_blocks()
-    if not matches or matches[-1].b + matches[-1].size < len(captured):
-        return []
-    return stored[matches[-1].a + matches[-1].size :]
+    if not matches:
+        return stored, captured
+    stored_start, captured_start, size = matches[-1]
+    return stored[stored_start + size :], captured[captured_start + size :]
+
+
+def are_distinct_turns(stored: Turns, captured: Turns) -> bool:
+    """Return whether stored is certainly not a page's rendering of the end of captured."""
+    if not stored or not captured or has_derived_ids(stored):
+        return False
+    return get_plain_text(stored[-1]) not in get_plain_text(captured[-1])
 
 
 def make_ids_unique(turns: Turns) -> list[StoredTurn]:

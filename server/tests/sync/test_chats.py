@@ -80,6 +80,32 @@ def test_c8_older_export_keeps_turns_that_a_partial_capture_added(capture):
     assert result["record"]["turns"] == build_numbered_turns(1, 6)
 
 
+def test_c8_older_export_keeps_page_turns_that_follow_a_gap(capture):
+    capture(turns=build_numbered_turns(7, 8), is_partial=True)
+
+    chat = capture(turns=build_numbered_turns(1, 4), source_updated_at=LAST_MONTH)["record"]
+
+    assert chat["turns"] == build_numbered_turns(1, 4) + build_numbered_turns(7, 8)
+    assert chat["isPartial"] is True
+
+
+def test_second_import_of_an_older_export_changes_nothing(capture):
+    capture(turns=build_numbered_turns(7, 8), is_partial=True)
+    capture(turns=build_numbered_turns(1, 4), source_updated_at=LAST_MONTH)
+
+    result = capture(turns=build_numbered_turns(1, 4), source_updated_at=LAST_MONTH)
+
+    assert result["status"] == "ignored"
+
+
+def test_complete_capture_replaces_the_same_page_turns_under_other_ids(capture):
+    capture(turns=build_turns("question", "answer", first_number=11), is_partial=True)
+
+    result = capture(turns=build_turns("question", "**answer**"), source_updated_at=YESTERDAY)
+
+    assert get_texts(result) == ["question", "**answer**"]
+
+
 def test_c8_export_without_a_time_keeps_the_later_turns(capture):
     capture(turns=build_numbered_turns(1, 4), source_updated_at=YESTERDAY)
 
