@@ -61,16 +61,28 @@ def needs_position_check(phrase: Phrase) -> bool:
     return len(phrase) > 1 or bool(phrase[0].token.parts)
 
 
+def format_parts(word: QueryWord, *, operator: str) -> str:
+    return operator.join(word.token.parts) + (":*" if word.is_prefix else "")
+
+
 def format_word(word: QueryWord) -> str:
-    token, is_prefix = word
-    alternatives = [token.stem, f"{token.word}:*"] if is_prefix else [token.stem]
-    if token.parts:
-        # gpt4 also matches inside chatGpt4 (one position) and GPT-4 (adjacent positions).
-        suffix = ":*" if is_prefix else ""
-        alternatives += [operator.join(token.parts) + suffix for operator in (" <0> ", " <-> ")]
+    """Return a tsquery for word at one position: whole, or as parts of a longer compound."""
+    alternatives = [word.token.stem]
+    if word.is_prefix:
+        alternatives.append(f"{word.token.word}:*")
+    if word.token.parts:
+        alternatives.append(format_parts(word, operator=" <0> "))
     return f"({' | '.join(alternatives)})"
 
 
 def format_phrase(phrase: Phrase) -> str:
-    """Return phrase as a tsquery over Passage.terms."""
-    return " <-> ".join(map(format_word, phrase))
+    """Return phrase as a tsquery over Passage.terms. gpt4 also matches GPT-4."""
+    joined = " <-> ".join(map(format_word, phrase))
+    if not any(word.token.parts for word in phrase):
+        return joined
+    # A separate alternative, because <-> misplaces an operand whose branches differ in width.
+    separated = " <-> ".join(
+        format_parts(word, operator=" <-> ") if word.token.parts else format_word(word)
+        for word in phrase
+    )
+    return f"({joined} | {separated})"

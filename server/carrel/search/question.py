@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import MAXYEAR, date, datetime, time, timedelta
 from typing import NamedTuple
 
 from carrel.search.dates import extract_periods
@@ -96,6 +96,7 @@ def parse_question(text: str, *, asked_at: datetime) -> Question:
                 get_midnight(period.last_day + timedelta(days=1 + DAYS_AFTER_PERIOD)),
             )
             for period in periods
+            if period.last_day.year < MAXYEAR
         ],
         asked_at=asked_at,
         is_about_user=bool(

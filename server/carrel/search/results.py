@@ -11,7 +11,6 @@ from carrel.search.query import (
     QueryWord,
     build_lookups,
     format_phrase,
-    format_word,
     list_words,
     needs_position_check,
     parse_query,
@@ -83,7 +82,7 @@ def build_filter_parameters(request: SearchRequest) -> dict[str, object]:
 
 
 def build_snippet_queries(phrases: list[Phrase]) -> list[str]:
-    """Return tsqueries from the strictest to the loosest. The first that matches picks the passage."""
+    """Return tsqueries from strictest to loosest. The first that matches picks the passage."""
     exact_phrases = [[QueryWord(word.token) for word in phrase] for phrase in phrases]
     longest_first = sorted(
         phrases, key=lambda phrase: sum(len(word.token.word) for word in phrase), reverse=True
@@ -92,7 +91,7 @@ def build_snippet_queries(phrases: list[Phrase]) -> list[str]:
         " & ".join(map(format_phrase, exact_phrases)),
         " & ".join(map(format_phrase, phrases)),
         *map(format_phrase, longest_first),
-        " | ".join(map(format_word, list_words(phrases))),
+        " | ".join(format_phrase([word]) for word in list_words(phrases)),
     ]
     return list(dict.fromkeys(queries))
 

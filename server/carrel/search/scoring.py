@@ -47,7 +47,7 @@ class ScoredPassage(NamedTuple):
 
 
 def compute_term_weights(question: Question, candidates: Candidates) -> list[float]:
-    """Weigh terms by their rarity among passages: counted in the candidates, estimated elsewhere."""
+    """Weigh terms by rarity among passages: counted in the candidates, estimated elsewhere."""
     passage_counts: Counter[int] = Counter()
     item_counts: Counter[int] = Counter()
     for item in candidates.items:

@@ -51,7 +51,7 @@ def has_term(token: Token, term: str, *, is_prefix: bool) -> bool:
 
 
 def count_matching_tokens(word: QueryWord, tokens: list[Token], index: int) -> int:
-    """Return how many tokens match word at index, by the rules of query.format_word."""
+    """Return how many tokens match word at index, by the rules of query.format_phrase."""
     if index == len(tokens):
         return 0
     token, parts = tokens[index], word.token.parts

@@ -56,7 +56,7 @@ class Token(NamedTuple):
 
     start: int
     end: int
-    # The word without case and accents; in a script without spaces, the character and its successor.
+    # The word without case and accents; if is_unspaced, the character and its successor.
     word: str
     stem: str
     # The stems of the camelCase and letter/digit parts; empty if the word has only one part.
