@@ -12,9 +12,9 @@ import { expect, test, type Extension } from './support/extension';
 import { pressButton } from './support/fixtures';
 import {
   getTabRow,
-  hideTabUrls,
   listTabUrls,
   openTabs,
+  replaceTabs,
   setServerReachable,
   startIconServer,
 } from './support/tabs';
@@ -177,10 +177,9 @@ test('T4: a restore outlives the popup, and restoring again opens no duplicates'
 test('T6: without site access the popup explains how to grant it, and offers no save', async ({
   extension,
 }) => {
-  await openTabs(extension, createUrls(2));
-  await hideTabUrls(extension);
-
   const popup = await extension.openPage('popup.html');
+
+  await replaceTabs(popup, [{ url: '' }, { url: '' }]);
 
   await expect(popup.getByText('Set All Websites to Allow.')).toBeVisible();
   await expect(popup.getByRole('button', { name: 'New session' })).toBeHidden();

@@ -51,13 +51,11 @@ export async function setServerReachable({ context }: Extension, isReachable: bo
   else await context.route(pattern, (route) => route.abort());
 }
 
-/** Makes pages opened afterwards see empty URLs and titles, as in Safari without site access. */
-export async function hideTabUrls({ context }: Extension) {
-  await context.addInitScript(`if (location.protocol === 'chrome-extension:') {
-    const queryTabs = chrome.tabs.query.bind(chrome.tabs);
-    chrome.tabs.query = async (filter) =>
-      (await queryTabs(filter)).map((tab) => ({ ...tab, url: '', title: '' }));
-  }`);
+/** Reloads the popup with tabs in place of the browser's own. The first one is the active tab. */
+export async function replaceTabs(popup: Page, tabs: { url: string; title?: string }[]) {
+  const browserTabs = tabs.map((tab, index) => ({ id: 1_000 + index, pinned: false, ...tab }));
+  await popup.addInitScript(`chrome.tabs.query = async () => ${JSON.stringify(browserTabs)}`);
+  await popup.reload();
 }
 
 /** Serves a page with an icon. Playwright's routes never answer the browser's icon requests. */
