@@ -42,6 +42,8 @@ const MIGRATIONS = [
   CREATE VIRTUAL TABLE search_index USING fts5(
     text, content = '', contentless_delete = 1, tokenize = 'trigram remove_diacritics 1'
   );
+  -- Indexing is most of a first sync, and the default rewrites the index at every 4 segments.
+  INSERT INTO search_index (search_index, rank) VALUES ('automerge', 16), ('crisismerge', 32);
 
   CREATE TABLE contexts (id TEXT PRIMARY KEY, record TEXT NOT NULL);
   CREATE TABLE context_aliases (alias_id TEXT PRIMARY KEY, context_id TEXT NOT NULL);
