@@ -41,6 +41,16 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     'expo-apple-authentication',
     'expo-sqlite',
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          activationRule: { supportsText: true, supportsWebUrlWithMaxCount: 1 },
+        },
+        android: { enabled: true, singleShareMimeTypes: ['text/plain'] },
+      },
+    ],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['expo-speech-recognition', { microphonePermission, speechRecognitionPermission }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -1,6 +1,7 @@
 /** The clients' copy of server/carrel/limits.py. Text lengths count code points. */
 
 export const FREE_ITEM_LIMIT = 200;
+export const MONTHLY_CREDITS = { free: 20, pro: 500 };
 export const TRASH_RETENTION_DAYS = 30;
 
 export const MAX_TITLE_LENGTH = 200;

@@ -11,6 +11,7 @@ import { AuthProvider } from './hooks/auth/AuthProvider';
 import { useAuth } from './hooks/auth/useAuth';
 import { createQueryClient } from './hooks/queryClient';
 import { ServicesContext } from './hooks/useServices';
+import { useShareCollector } from './hooks/useShareInbox';
 import { SignedInApp } from './navigation/SignedInApp';
 import { SignInScreen } from './screens/signIn/SignInScreen';
 import type { Services } from './services';
@@ -19,6 +20,7 @@ void SplashScreen.preventAutoHideAsync();
 
 function AppContent(): ReactElement {
   const { credentials } = useAuth();
+  useShareCollector();
   useEffect(() => SplashScreen.hide(), []);
   return credentials ? (
     <SignedInApp key={credentials.token} credentials={credentials} />

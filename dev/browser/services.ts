@@ -9,10 +9,11 @@ import { createScriptedAppleSignIn } from './appleSignIn';
 import { createBrowserDatabaseFiles } from './databaseFiles';
 import { browserDevice } from './device';
 import { fetchUnlessOffline, switchableHttpAdapter, switchableNetworkMonitor } from './network';
+import { browserArchiveSharer, scriptedShareReceiver } from './sharing';
 import { browserPreferences, browserTokenStore } from './storage';
 
 /** The page's `apiUrl` and `controls` (JSON) parameters let a test choose its server and switches. */
-export function createBrowserServices(): Services {
+export function createBrowserServices(): Omit<Services, 'billing'> {
   const parameters = new URLSearchParams(location.search);
   const apiUrl = parameters.get('apiUrl') ?? config.apiUrl;
   useDevControls.setState(JSON.parse(parameters.get('controls') ?? '{}'));
@@ -28,6 +29,8 @@ export function createBrowserServices(): Services {
     preferences: browserPreferences,
     networkMonitor: switchableNetworkMonitor,
     appleSignIn: createScriptedAppleSignIn(createDevApi(apiUrl)),
+    shareReceiver: scriptedShareReceiver,
+    archiveSharer: browserArchiveSharer,
     device: browserDevice,
     voice: createBrowserVoiceServices(),
   };

@@ -9,13 +9,15 @@ import { Icon } from '../../src/components/Icon';
 import { SectionHeading } from '../../src/components/SectionHeading';
 import { SwitchRow } from '../../src/components/SwitchRow';
 import { Text } from '../../src/components/Text';
+import { TextField } from '../../src/components/TextField';
 import { Touchable } from '../../src/components/Touchable';
 import { createQueryClient } from '../../src/hooks/queryClient';
 import type { Services } from '../../src/services';
 import { saveCredentials } from '../../src/services/credentials';
 import { radii, spacing, ThemeContext, themes } from '../../src/theme';
 import { getErrorText } from '../../src/utils/errorText';
-import { useDevControls } from '../controls';
+import { BILLING_RESULTS } from '../billing.fake';
+import { SHARE_LINK, useDevControls } from '../controls';
 import { createDevApi } from '../devApi';
 import { VoiceControls } from '../voice/VoiceControls';
 import { Mailbox } from './Mailbox';
@@ -107,6 +109,22 @@ function PanelContent({ services, onRelaunch }: DevPanelProps): ReactElement {
           onSelect={(appleSignInResult) => setControls({ appleSignInResult })}
         />
         <VoiceControls />
+        <PanelChoice
+          label="Purchases"
+          values={BILLING_RESULTS}
+          selectedValue={controls.billingResult}
+          onSelect={(billingResult) => setControls({ billingResult })}
+        />
+        <SectionHeading>Share to Carrel</SectionHeading>
+        <TextField
+          label="Link or text to share"
+          isLabelHidden
+          defaultValue="https://example.com/q3 Q3 outlook"
+          returnKeyType="send"
+          onSubmitEditing={({ nativeEvent: { text } }) =>
+            setControls({ incomingShare: text, incomingLink: SHARE_LINK, isPanelOpen: false })
+          }
+        />
         {controls.sharedText !== null && (
           <>
             <SectionHeading>Last shared text</SectionHeading>

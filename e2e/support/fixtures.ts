@@ -6,6 +6,7 @@ import type { SignInResponse } from '../../common/api/types';
 import type { DevControls } from '../../dev/controls';
 import { createDevApi, type AccountChanges, type DevApi } from '../../dev/devApi';
 
+export * from './appActions';
 export { expect };
 
 export interface TestAccount extends SignInResponse {
@@ -26,13 +27,14 @@ interface Fixtures {
   openApp: (account: TestAccount | null, controls?: Partial<DevControls>) => Promise<Page>;
 }
 
-/** Messages of the browser and of react-native-web, which a phone does not produce. */
+/** Messages of the browser, its SQLite and react-native-web, which a phone does not produce. */
 const PREVIEW_ONLY_MESSAGES = [
   /^Failed to load resource/,
   /`useNativeDriver` is not supported/,
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
   /Reduced motion setting is enabled/,
+  /^Ignoring inability to install OPFS sqlite3_vfs/,
   /^Blocked aria-hidden on an element/,
 ];
 
@@ -88,27 +90,3 @@ export const test = base.extend<Fixtures>({
     expect(loggedProblems, 'warnings and errors that the app logged').toEqual([]);
   },
 });
-
-declare const devControls: { getState(): DevControls; setState(state: Partial<DevControls>): void };
-
-export async function setDevControls(page: Page, controls: Partial<DevControls>) {
-  await page.evaluate((state) => devControls.setState(state), controls);
-}
-
-export function getDevControls(page: Page) {
-  return page.evaluate(() => devControls.getState());
-}
-
-export async function openTab(page: Page, name: 'Library' | 'Search' | 'Ask' | 'Settings') {
-  await page.getByRole('tab', { name }).click();
-}
-
-/** Presses the button whose accessible name is, or for a pattern matches, name. */
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Finds text on the screen in front; screens under it stay mounted. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *):visible'));
-}

@@ -33,7 +33,7 @@ export async function captureState(page: Page, screen: string, state: string) {
     await waitForPaint(page);
     const name = `${screen}-${state}-${colorScheme}-${page.viewportSize()!.width}`;
     await page.screenshot({ path: `screenshots/${name}.png` });
-    await expectNoSeriousViolation(page, name);
+    if (!process.env.GALLERY_SKIP_SCAN) await expectNoSeriousViolation(page, name);
   }
 }
 

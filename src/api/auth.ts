@@ -1,5 +1,5 @@
 import type { ApiClient } from '../../common/api/client';
-import type { Schemas, SignInResponse } from '../../common/api/types';
+import type { AuthSession, Schemas, SignInResponse } from '../../common/api/types';
 
 export async function requestSignInMail(api: ApiClient, email: string): Promise<string> {
   const response = await api.post<Schemas['EmailSignInResponse']>('/auth/email', { email });
@@ -23,4 +23,12 @@ export async function verifyAppleCredential(
 /** `authSessionId` may be "current", for the caller's own. */
 export async function revokeAuthSession(api: ApiClient, authSessionId: string): Promise<void> {
   await api.delete(`/auth/sessions/${authSessionId}`);
+}
+
+export async function listAuthSessions(api: ApiClient): Promise<AuthSession[]> {
+  return (await api.get<AuthSession[]>('/auth/sessions')).data;
+}
+
+export async function createPairingCode(api: ApiClient): Promise<Schemas['PairingCodeResponse']> {
+  return (await api.post<Schemas['PairingCodeResponse']>('/auth/pairing-codes')).data;
 }

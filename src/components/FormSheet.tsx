@@ -11,6 +11,7 @@ interface FormSheetProps {
   submitLabel?: string;
   /** True when closing would lose typed text; the sheet then asks first. */
   isDirty: boolean;
+  discardMessage?: string;
   /** A rejection is shown in the sheet, which keeps the typed text. */
   onSubmit: () => Promise<void>;
   onClose: () => void;
@@ -21,6 +22,7 @@ export function FormSheet({
   title,
   submitLabel = 'Save',
   isDirty,
+  discardMessage,
   onSubmit,
   onClose,
   children,
@@ -56,7 +58,11 @@ export function FormSheet({
         {children}
       </Sheet>
       {isConfirmingDiscard && (
-        <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+        <DiscardSheet
+          message={discardMessage}
+          onDiscard={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
       )}
     </>
   );

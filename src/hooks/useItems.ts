@@ -38,6 +38,8 @@ export function useConflictCopies(originalId?: string): UseQueryResult<ItemSumma
   );
 }
 
-export function useBookmarkByUrl(url: string): UseQueryResult<ItemSummary | null> {
-  return useDatabaseQuery(['bookmarkByUrl', url], (sql) => findBookmarkByUrl(sql, url));
+export function useBookmarkByUrl(url: string | null): UseQueryResult<ItemSummary | null> {
+  return useDatabaseQuery(['bookmarkByUrl', url], async (sql) =>
+    url === null ? null : findBookmarkByUrl(sql, url),
+  );
 }

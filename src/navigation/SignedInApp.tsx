@@ -6,10 +6,12 @@ import { Portal } from 'react-native-paper';
 import { ErrorState } from '../components/EmptyState';
 import { SnackbarHost } from '../components/SnackbarHost';
 import { SignOutContext, useOpenLibrary } from '../hooks/auth/useOpenLibrary';
+import { useReceiptRetry } from '../hooks/billing/useReceiptRetry';
 import { createQueryClient } from '../hooks/queryClient';
 import { LibraryProvider } from '../hooks/useLibrary';
 import { useSyncTriggers } from '../hooks/useSyncTriggers';
 import { VoiceProvider } from '../hooks/voice/VoiceProvider';
+import { ShareSheet } from '../screens/share/ShareSheet';
 import type { Credentials } from '../services/credentials';
 import { useTheme } from '../theme';
 import { createNavigationTheme } from '../theme/libraryThemes';
@@ -18,11 +20,13 @@ import { RootNavigator } from './RootNavigator';
 function LibraryApp({ token }: { token: string }): ReactElement {
   const theme = useTheme();
   useSyncTriggers(token);
+  useReceiptRetry();
   // Sheets render in the nearest Portal.Host, and see only the providers above it.
   return (
     <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>
       <Portal.Host>
         <RootNavigator />
+        <ShareSheet />
       </Portal.Host>
       <SnackbarHost />
     </NavigationContainer>

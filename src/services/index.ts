@@ -1,10 +1,13 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { AppleSignIn } from './appleSignIn';
+import type { ArchiveSharer } from './archiveSharer';
+import type { Billing } from './billing';
 import type { DatabaseFiles } from './database';
 import type { Device } from './device';
 import type { NetworkMonitor } from './networkMonitor';
 import type { Preferences } from './preferences';
+import type { ShareReceiver } from './shareReceiver';
 import type { TokenStore } from './tokenStore';
 import type { VoiceServices } from './voice/voiceServices';
 
@@ -31,6 +34,9 @@ export interface Services {
   preferences: Preferences;
   networkMonitor: NetworkMonitor;
   appleSignIn: AppleSignIn;
+  billing: Billing;
+  shareReceiver: ShareReceiver;
+  archiveSharer: ArchiveSharer;
   device: Device;
   voice: VoiceServices;
 }

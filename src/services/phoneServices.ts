@@ -4,10 +4,13 @@ import { fetch } from 'expo/fetch';
 import type { Services } from '.';
 import { config } from '../config';
 import { expoAppleSignIn } from './appleSignIn';
+import { expoArchiveSharer } from './archiveSharer';
+import { disconnectedBilling } from './billing';
 import { expoDevice } from './device';
 import { expoDatabaseFiles } from './expoDatabase';
 import { expoNetworkMonitor } from './networkMonitor';
 import { sqlitePreferences } from './preferences';
+import { expoShareReceiver } from './shareReceiver';
 import { secureTokenStore } from './tokenStore';
 import { createExpoVoiceServices } from './voice/expoVoiceServices';
 
@@ -21,6 +24,9 @@ export function createPhoneServices(): Services {
     preferences: sqlitePreferences,
     networkMonitor: expoNetworkMonitor,
     appleSignIn: expoAppleSignIn,
+    billing: disconnectedBilling,
+    shareReceiver: expoShareReceiver,
+    archiveSharer: expoArchiveSharer,
     device: expoDevice,
     voice: createExpoVoiceServices(),
   };

@@ -20,6 +20,9 @@ const TEXT_BY_CODE: Record<string, string> = {
   description_too_long: 'This description is over 50,000 characters. Shorten it and it will sync.',
   transcript_too_long: 'This transcript is over 500,000 characters. Shorten it and it will sync.',
   too_many_tabs: 'This session has over 2,000 tabs. Remove some and it will sync.',
+  invalid_receipt:
+    'This purchase could not be verified. If you were charged, ask the store for a refund.',
+  receipt_used: 'This purchase belongs to another Carrel account.',
   unauthorized: 'Please sign in again.',
   invalid_code: 'That code is not right. Check the newest email and try again.',
   code_expired: 'That code no longer works. Send a new link.',

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Account, Item } from '../../common/api/types';
 import { createApiClient } from '../../common/api/client';
+import { createFakeBilling } from '../../dev/billing.fake';
 import { createScriptedVoiceServices } from '../../dev/voice/scriptedVoiceServices';
 import { App } from '../../src/App';
 import { saveItems } from '../../src/database/itemStorage';
@@ -11,6 +12,7 @@ import { openLibrary } from '../../src/database/library';
 import type { Services } from '../../src/services';
 import { saveCredentials } from '../../src/services/credentials';
 import { createMemoryDatabaseFiles } from './nodeDatabase';
+import { buildAccount } from './records';
 
 export interface RecordedRequest {
   /** Such as "POST /sync/push". */
@@ -31,21 +33,6 @@ interface RenderOptions {
   items?: Item[];
   routes?: RouteHandlers;
   services?: Partial<Services>;
-}
-
-export function buildAccount(fields: Partial<Account> = {}): Account {
-  return {
-    id: randomUUID(),
-    email: 'you@example.com',
-    plan: 'free',
-    aiConsent: false,
-    aiConsentAt: null,
-    chatFullTextSync: true,
-    weeklyBackup: false,
-    itemCount: 0,
-    credits: { monthlyRemaining: 20, purchasedRemaining: 0, resetsAt: '2030-01-01T00:00:00.000Z' },
-    ...fields,
-  };
 }
 
 function createHttpAdapter(routes: RouteHandlers, requests: RecordedRequest[]): AxiosAdapter {
@@ -90,6 +77,9 @@ function createTestServices(routes: RouteHandlers, requests: RecordedRequest[]):
     },
     networkMonitor: { subscribe },
     appleSignIn: { isAvailable: async () => true, requestCredential: async () => null },
+    billing: createFakeBilling(() => 'succeed', randomUUID),
+    shareReceiver: { getSharedText: () => null, clear: jest.fn() },
+    archiveSharer: { share: jest.fn(async () => undefined), deleteDownloads: jest.fn() },
     device: {
       name: 'Test phone',
       copyText: jest.fn(async () => undefined),

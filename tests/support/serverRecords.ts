@@ -94,3 +94,10 @@ export async function revokeExtensions(api: ApiClient) {
     if (scope === 'extension') await api.delete(`/auth/sessions/${id}`);
   }
 }
+
+export function pushItems(api: ApiClient, items: Item[]) {
+  return pushContents(
+    api,
+    items.map((item) => ({ kind: 'createItem', item })),
+  );
+}

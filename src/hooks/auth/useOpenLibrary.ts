@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
+import { createContext, use, useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { createApiClient } from '../../../common/api/client';
 import { revokeAuthSession } from '../../api/auth';
@@ -34,7 +34,7 @@ export function useSignOut(): SignOut {
 
 /** Keeps the account's library open until the account signs out. */
 export function useOpenLibrary({ token, account }: Credentials): OpenLibraryState {
-  const { apiUrl, httpAdapter, databaseFiles, createId, voice } = useServices();
+  const { apiUrl, httpAdapter, databaseFiles, createId, voice, archiveSharer } = useServices();
   const { forgetCredentials } = useAuth();
   const [library, setLibrary] = useState<Library | null>(null);
   const [error, setError] = useState<unknown>(null);
@@ -56,12 +56,19 @@ export function useOpenLibrary({ token, account }: Credentials): OpenLibraryStat
     if (!library) return;
     // Offline, the token cannot be revoked; it is deleted from this device all the same.
     if (reason === 'requested') revokeAuthSession(library.api, 'current').catch(() => undefined);
+    archiveSharer.deleteDownloads();
     if (shouldErase) {
       await library.erase();
       await deleteAccountAudio(voice.files, account.id);
     }
     await forgetCredentials(reason);
   });
+
+  // The first reason stands: the 401 that follows a sign-out must not start another.
+  const signOut = useCallback<SignOut>(
+    (options) => setSignOutOptions((first) => first ?? options),
+    [],
+  );
 
   // An effect, so that the screens have unmounted and saved their drafts first.
   useEffect(() => {
@@ -76,6 +83,6 @@ export function useOpenLibrary({ token, account }: Credentials): OpenLibraryStat
       if (signOutOptions) setSignOutOptions({ ...signOutOptions });
       else setAttemptCount(attemptCount + 1);
     },
-    signOut: setSignOutOptions,
+    signOut,
   };
 }

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { Wordmark } from '../../components/Wordmark';
 import { useAuth, type SignOutReason } from '../../hooks/auth/useAuth';
 import { useSignIn } from '../../hooks/auth/useSignIn';
+import { useShareInbox } from '../../hooks/useShareInbox';
 import { sizes, spacing } from '../../theme';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
@@ -23,6 +24,7 @@ export function SignInScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { signOutReason } = useAuth();
   const flow = useSignIn();
+  const { share } = useShareInbox();
   const notice = signOutReason && SIGN_OUT_NOTICES[signOutReason];
 
   return (
@@ -42,6 +44,7 @@ export function SignInScreen(): ReactElement {
           </Text>
         </View>
         {notice && <Banner icon="information-circle-outline" message={notice} />}
+        {share && <Banner icon="share-outline" message="Sign in to save what you shared." />}
         {flow.request === null && <EmailForm flow={flow} />}
         {flow.request && <CodeForm flow={flow} email={flow.request.email} />}
       </View>
