@@ -1,6 +1,7 @@
 import { defineConfig } from 'wxt';
 
-/** The server's address: WXT_API_URL, from the environment or from extension/.env. */
+import { version } from '../package.json';
+
 function getApiUrl(): URL {
   const apiUrl = process.env.WXT_API_URL;
   if (!apiUrl) {
@@ -17,7 +18,7 @@ export default defineConfig({
   manifest: ({ browser }) => ({
     name: 'Carrel',
     description: 'Save AI chats, tabs and bookmarks to your private Carrel library.',
-    version: '0.1.0',
+    version,
     // No "storage": content scripts can read that API, but not the extension's IndexedDB.
     permissions: [
       'tabs',

@@ -65,7 +65,7 @@ const STORE_NAMES = ['state', 'items', 'contexts', 'outbox', 'mutations', 'captu
 export type Database = IDBPDatabase<AccountSchema>;
 export type Transaction = IDBPTransaction<AccountSchema, typeof STORE_NAMES, 'readwrite'>;
 
-export const INITIAL_ACCOUNT_STATE: AccountState = {
+const INITIAL_ACCOUNT_STATE: AccountState = {
   account: null,
   cursor: 0,
   syncFailure: null,

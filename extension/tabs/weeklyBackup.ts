@@ -9,7 +9,7 @@ import { selectNewPages } from './pages';
 import { buildTabs, type SaveDependencies } from './saveTabs';
 
 /** Returns the ISO week of the local date: 2027-01-01 is in "2026-W53". */
-export function getWeekKey(date: Date): string {
+function getWeekKey(date: Date): string {
   return format(date, "RRRR-'W'II");
 }
 

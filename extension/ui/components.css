@@ -94,6 +94,13 @@
   color: var(--on-inverse);
 }
 
+.button-accent:disabled:not([aria-busy='true']),
+.button-primary:disabled:not([aria-busy='true']) {
+  background: var(--inset);
+  color: var(--text-tertiary);
+  opacity: 1;
+}
+
 .button-outline {
   border-color: var(--control-border);
 }
@@ -188,6 +195,11 @@
   gap: 8px;
   padding: 32px 16px;
   text-align: center;
+  text-wrap: balance;
+}
+
+.empty-state .button {
+  margin-top: 8px;
 }
 
 .empty-state .tile {

@@ -4,7 +4,7 @@ const ERROR_TEXTS: Record<string, string> = {
   unreachable: CONNECTION_TEXT,
   timeout: CONNECTION_TEXT,
   not_paired: 'Connect this browser to Carrel first.',
-  invalid_code: 'That code is wrong or has expired. Get a new one in the app.',
+  invalid_code: 'That code is wrong or has expired. Get a new one.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   too_many_tabs: 'A session holds up to 2,000 tabs. Save these as a new session, or untick some.',
   note_too_long: 'A session’s note holds up to 500 characters. Shorten it and try again.',

@@ -2,7 +2,7 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  min-height: 51px;
+  min-height: 46px;
   border-bottom: 1px solid var(--border);
 }
 

@@ -97,7 +97,7 @@
 /* It takes the height that the fixed parts leave, and scrolls at the popup's edge. */
 .view .scroll-area {
   flex-shrink: 1;
-  min-height: 51px;
+  min-height: 46px;
   margin: 0 -16px;
   padding: 0 16px;
   overflow-y: auto;
@@ -118,6 +118,7 @@
 .caption {
   display: flex;
   justify-content: center;
+  gap: 4px;
   white-space: nowrap;
 }
 
@@ -162,6 +163,10 @@
   appearance: none;
 }
 
+.search-field ::-webkit-search-cancel-button {
+  filter: grayscale(1);
+}
+
 .view .empty-state {
   padding: 20px 16px 12px;
 }
@@ -171,7 +176,7 @@
 }
 
 .success-heading {
-  padding-top: 8px;
+  padding-top: 2px;
   text-align: center;
 }
 

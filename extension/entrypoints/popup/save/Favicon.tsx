@@ -20,13 +20,13 @@ export function Favicon({ tab }: FaviconProps): ReactElement {
       </span>
     );
   }
-  const letter = getDisplayHost(tab.url).charAt(0).toUpperCase();
-  const color = LETTER_COLORS[letter.charCodeAt(0) % LETTER_COLORS.length];
+  const host = getDisplayHost(tab.url);
+  const color = LETTER_COLORS[(host.charCodeAt(0) + host.length) % LETTER_COLORS.length];
   return (
     <span
       aria-hidden
       className="tile favicon"
-      data-letter={letter}
+      data-letter={host.charAt(0).toUpperCase()}
       style={{ color: `var(--${color})` }}
     />
   );

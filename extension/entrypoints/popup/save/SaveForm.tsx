@@ -62,8 +62,8 @@ export function SaveForm({
     <>
       {unreadableTabCount > 0 && (
         <Banner icon="eye-off-outline">
-          Safari hides {formatCount(unreadableTabCount, 'tab')}. Allow All Websites for Carrel in
-          Safari’s extension settings.
+          Carrel can’t see {formatCount(unreadableTabCount, 'tab')}. To save every website, allow
+          All Websites in Safari’s extension settings.
         </Banner>
       )}
       {statusKinds.every((kind) => kind === 'saved') && !isSaving && (
@@ -155,7 +155,7 @@ export function SaveForm({
               <span className="truncated">
                 Last session: <bdi>{lastSession.title}</bdi>
               </span>
-              <span>, {formatTime(lastSession.createdAt)}</span>
+              <span>· {formatTime(lastSession.createdAt)}</span>
             </p>
           </>
         )}

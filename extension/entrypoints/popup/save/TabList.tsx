@@ -6,7 +6,7 @@ import type { OpenTab } from '../../../tabs/openTabs';
 import { Favicon } from './Favicon';
 import type { TabSelection } from './useTabSelection';
 
-const ROW_HEIGHT = 51;
+const ROW_HEIGHT = 46;
 
 interface TabListProps {
   label: string;
@@ -25,6 +25,7 @@ export function TabList({
   renderStatus,
 }: TabListProps): ReactElement {
   const scrollElementRef = useRef<HTMLDivElement>(null);
+  // eslint-disable-next-line react-hooks/incompatible-library -- The extension is built without React Compiler.
   const virtualizer = useVirtualizer({
     count: tabs.length,
     getScrollElement: () => scrollElementRef.current,
