@@ -29,6 +29,7 @@ export function LiveTranscript({
   children,
 }: LiveTranscriptProps): ReactElement {
   const { confirmedText, pendingText } = useLiveTranscript(session);
+  const hasText = confirmedText + pendingText !== '';
   const scrollViewRef = useRef<ScrollView>(null);
   const isNearEndRef = useRef(true);
 
@@ -52,19 +53,18 @@ export function LiveTranscript({
       }}
       contentContainerStyle={styles.content}
     >
-      {confirmedText + pendingText !== '' ? (
+      {hasText && (
         <Text style={styles.transcript}>
           {getTail(confirmedText)}
           <Text color="textTertiary" style={styles.transcript}>
             {getTail(pendingText)}
           </Text>
         </Text>
-      ) : (
-        placeholder && (
-          <Text variant="reading" color="textTertiary" isCentered style={styles.placeholder}>
-            {placeholder}
-          </Text>
-        )
+      )}
+      {!hasText && placeholder && (
+        <Text variant="reading" color="textTertiary" isCentered style={styles.placeholder}>
+          {placeholder}
+        </Text>
       )}
       {children}
     </ScrollView>

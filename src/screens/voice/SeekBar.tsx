@@ -16,10 +16,11 @@ interface SeekBarProps {
 const STEP_SECONDS = 10;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+/** Each bar takes the highest of the peaks that it covers. */
 function resample(waveform: number[], barCount: number): number[] {
-  return Array.from(
-    { length: barCount },
-    (_, index) => waveform[Math.floor((index * waveform.length) / barCount)] ?? 0,
+  const step = waveform.length / barCount;
+  return Array.from({ length: barCount }, (_, index) =>
+    Math.max(0, ...waveform.slice(Math.floor(index * step), Math.ceil((index + 1) * step))),
   );
 }
 
