@@ -27,6 +27,15 @@ const TEXT_BY_CODE: Record<string, string> = {
   invalid_code: 'That code is not right. Check the newest email and try again.',
   code_expired: 'That code no longer works. Send a new link.',
   address_rejected: 'Mail cannot be delivered to that address. Check its spelling.',
+  consent_required: 'AI features are off. Turn them on in Settings.',
+  no_credits: 'You have no credits left.',
+  excluded_from_ai: 'This is in a context that you keep away from AI.',
+  answer_in_progress: 'This is still being written. Try again in a moment.',
+  model_not_configured: 'No AI provider is set up on this server.',
+  model_failed: 'The AI provider could not finish. No credit was used.',
+  model_timeout: 'The AI provider took too long. No credit was used.',
+  model_busy: 'The AI provider is busy. Try again in a minute. No credit was used.',
+  sync_failed: 'Your latest changes could not be synced, so nothing was sent. Please try again.',
   mail_unavailable: 'The email could not be sent. Please try again in a moment.',
 };
 
