@@ -60,6 +60,13 @@ export function getTileFill(hexColor: string): string {
   return `${hexColor}24`;
 }
 
+const HOST_TINTS: ItemType[] = ['session', 'voice', 'bookmark', 'note', 'chat'];
+
+/** Returns the item type whose colour the letter tile of host takes. */
+export function getHostTint(host: string): ItemType {
+  return HOST_TINTS[(host.charCodeAt(0) + host.length) % HOST_TINTS.length] ?? 'session';
+}
+
 export const CONTEXT_COLORS = [
   { name: 'Blue', value: '#6BA3D9' },
   { name: 'Green', value: '#93B079' },

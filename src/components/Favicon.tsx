@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
+import { getHostTint } from '../../common/colors';
 import { getDisplayHost } from '../../common/url';
 import { useTheme } from '../theme';
 import { Text } from './Text';
@@ -15,16 +16,14 @@ interface FaviconProps {
 export function Favicon({ url, dataUrl }: FaviconProps): ReactElement {
   const { colors } = useTheme();
   const host = getDisplayHost(url);
-  const tints = Object.values(colors.itemType);
-  const hash = Array.from(host).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  const tint = tints[hash % tints.length] ?? colors.textSecondary;
+  const tint = colors.itemType[getHostTint(host)];
 
   return (
     <Tile tint={tint}>
       {dataUrl?.startsWith('data:image/') ? (
         <Image source={{ uri: dataUrl }} style={styles.image} />
       ) : (
-        <Text variant="cardTitle" allowFontScaling={false}>
+        <Text variant="cardTitle" allowFontScaling={false} style={{ color: tint }}>
           {host.charAt(0).toUpperCase()}
         </Text>
       )}

@@ -9,6 +9,9 @@ import { ContextChip } from './ContextChip';
 import { ItemNotices } from './ItemNotices';
 import { Text } from './Text';
 
+// A longer title would fill half of the screen.
+const MAX_LARGE_TITLE_LENGTH = 70;
+
 interface ItemHeaderProps {
   item: ItemDetail;
   /** Chips before the context, such as the site or the date. */
@@ -21,7 +24,11 @@ export function ItemHeader({ item, children }: ItemHeaderProps): ReactElement {
   return (
     <View>
       <ItemNotices item={item} />
-      <Text role="heading" variant="title" selectable>
+      <Text
+        role="heading"
+        variant={item.title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'}
+        selectable
+      >
         {getItemTitle(item)}
       </Text>
       <View style={styles.chips}>

@@ -11,6 +11,7 @@ import { saveItems } from '../../src/database/itemStorage';
 import { openLibrary } from '../../src/database/library';
 import type { Services } from '../../src/services';
 import { saveCredentials } from '../../src/services/credentials';
+import { createMemoryStores } from './memoryStores';
 import { createMemoryDatabaseFiles } from './nodeDatabase';
 import { buildAccount } from './records';
 
@@ -50,12 +51,6 @@ function createHttpAdapter(routes: RouteHandlers, requests: RecordedRequest[]): 
 }
 
 function createTestServices(routes: RouteHandlers, requests: RecordedRequest[]): Services {
-  const values = new Map<string, string>();
-  const preferences = {
-    get: async (key: string) => values.get(key) ?? null,
-    set: async (key: string, value: string) => void values.set(key, value),
-    delete: async (key: string) => void values.delete(key),
-  };
   const subscribe = () => () => undefined;
   return {
     apiUrl: 'http://127.0.0.1',
@@ -69,12 +64,7 @@ function createTestServices(routes: RouteHandlers, requests: RecordedRequest[]):
     },
     createId: randomUUID,
     databaseFiles: createMemoryDatabaseFiles(),
-    preferences,
-    tokenStore: {
-      get: () => preferences.get('token'),
-      set: (token) => preferences.set('token', token),
-      delete: () => preferences.delete('token'),
-    },
+    ...createMemoryStores(),
     networkMonitor: { subscribe },
     appleSignIn: { isAvailable: async () => true, requestCredential: async () => null },
     billing: createFakeBilling(() => 'succeed', randomUUID),

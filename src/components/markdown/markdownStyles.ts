@@ -18,7 +18,7 @@ export const useMarkdownStyles = createThemedStyles((colors) => {
   return {
     body: { ...typography.reading, color: colors.textPrimary, gap: spacing.md },
     paragraph: { marginTop: 0, marginBottom: 0 },
-    textgroup: { ...typography.reading, flexShrink: 1, lineHeight: undefined },
+    textgroup: { maxWidth: '100%' },
     heading1: createHeadingStyle(22),
     heading2: createHeadingStyle(19),
     heading3: createHeadingStyle(17),

@@ -5,8 +5,11 @@ import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/MenuSheet';
 import { TypeTile } from '../../components/Tile';
 import { useLayout } from '../../hooks/useLayout';
+import { useSnackbarStore } from '../../stores/snackbarStore';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { useAddActions } from './useAddActions';
+
+const SNACKBAR_CLEARANCE = 64;
 
 export function AddButton({ contextId }: { contextId: string | null }): ReactElement {
   const styles = useStyles();
@@ -14,6 +17,9 @@ export function AddButton({ contextId }: { contextId: string | null }): ReactEle
   const { hasSidebar } = useLayout();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { openNewNote, openRecorder, openNewSession } = useAddActions(contextId);
+  const isSnackbarShown = useSnackbarStore(({ snackbar }) => snackbar !== null);
+  // Without a bottom bar, the list reaches the edge of the screen and the snackbar clears it.
+  const clearance = hasSidebar ? insets.bottom : isSnackbarShown ? SNACKBAR_CLEARANCE : 0;
 
   return (
     <>
@@ -23,7 +29,7 @@ export function AddButton({ contextId }: { contextId: string | null }): ReactEle
         size={28}
         color="onAccent"
         onPress={() => setIsMenuOpen(true)}
-        style={[styles.button, { bottom: spacing.lg + (hasSidebar ? insets.bottom : 0) }]}
+        style={[styles.button, { bottom: spacing.lg + clearance }]}
       />
       {isMenuOpen && (
         <MenuSheet
