@@ -11,9 +11,10 @@ import { countCodePoints, formatCount } from '../../../common/text';
 import type { QuestionRequest } from '../../api/ask';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ConsentSheet } from '../../components/ConsentSheet';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { TabScreen } from '../../components/TabScreen';
-import { useConversation } from '../../hooks/ask/useConversation';
+import { useConversation, type Exchange } from '../../hooks/ask/useConversation';
 import { useAccount } from '../../hooks/useAccount';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useRootNavigation } from '../../navigation/detailNavigation';
@@ -23,7 +24,6 @@ import { spacing } from '../../theme';
 import { AskHeaderActions } from './AskHeaderActions';
 import { AskStart } from './AskStart';
 import { Composer } from './Composer';
-import { ConsentSheet } from './ConsentSheet';
 import { ExchangeList } from './ExchangeList';
 import { HistorySheet } from './HistorySheet';
 import { PRESETS } from './presets';
@@ -78,6 +78,12 @@ export function AskScreen({ navigation, route }: AskScreenProps): ReactElement {
     conversation.sendQuestion(buildRequest());
     setText('');
     setPreset(null);
+  }
+
+  function editQuestion({ askId, request }: Exchange): void {
+    conversation.removeExchange(askId);
+    setText(request.question);
+    setPreset(request.preset ?? null);
   }
 
   function selectScope(selectedContextId: string | null): void {
@@ -141,6 +147,7 @@ export function AskScreen({ navigation, route }: AskScreenProps): ReactElement {
           <ExchangeList
             exchanges={conversation.exchanges}
             onRetry={conversation.retryExchange}
+            onEdit={question === '' ? editQuestion : undefined}
             onPreview={setPreviewRequest}
           />
           <View style={styles.footer}>{hasConsent ? renderComposer() : turnOnButton}</View>

@@ -23,10 +23,17 @@ const NEAR_BOTTOM_DISTANCE = 80;
 interface ExchangeListProps {
   exchanges: Exchange[];
   onRetry: (exchange: Exchange) => void;
+  /** Undefined while the composer holds text, which editing would overwrite. */
+  onEdit?: (exchange: Exchange) => void;
   onPreview: (request: QuestionRequest) => void;
 }
 
-export function ExchangeList({ exchanges, onRetry, onPreview }: ExchangeListProps): ReactElement {
+export function ExchangeList({
+  exchanges,
+  onRetry,
+  onEdit,
+  onPreview,
+}: ExchangeListProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollPositionRef = useRef({ offsetY: 0, isNearBottom: true });
   const lastQuestionRef = useRef({ askId: '', offsetY: 0 });
@@ -72,6 +79,7 @@ export function ExchangeList({ exchanges, onRetry, onPreview }: ExchangeListProp
         <ExchangeNotice
           exchange={exchange}
           onRetry={() => onRetry(exchange)}
+          onEdit={onEdit && (() => onEdit(exchange))}
           onPreview={() => onPreview(exchange.request)}
         />
       );

@@ -15,14 +15,14 @@ interface Notice {
   icon: IconName;
   title: string;
   message: string;
-  actions: ('getCredits' | 'retry' | 'copy')[];
+  actions: ('getCredits' | 'retry' | 'edit' | 'copy')[];
 }
 
 const NOTHING_FOUND: Notice = {
   icon: 'search-outline',
   title: 'Nothing relevant found',
   message: 'Try other words, or answer from more of your library. No credit was used.',
-  actions: [],
+  actions: ['edit'],
 };
 
 const NEEDS_CONNECTION: Notice = {
@@ -77,6 +77,7 @@ function getNotice({ status, error }: Exchange): Notice {
 interface ExchangeNoticeProps {
   exchange: Exchange;
   onRetry: () => void;
+  onEdit?: () => void;
   onPreview: () => void;
 }
 
@@ -84,6 +85,7 @@ interface ExchangeNoticeProps {
 export function ExchangeNotice({
   exchange,
   onRetry,
+  onEdit,
   onPreview,
 }: ExchangeNoticeProps): ReactElement {
   const navigation = useRootNavigation();
@@ -115,6 +117,9 @@ export function ExchangeNotice({
               label="Retry"
               onPress={onRetry}
             />
+          )}
+          {actions.includes('edit') && onEdit && (
+            <Chip icon="pencil-outline" label="Edit question" onPress={onEdit} />
           )}
           {actions.includes('copy') && <Chip label="Use another AI" onPress={onPreview} />}
         </View>

@@ -15,7 +15,7 @@ import { useLibraryActions } from '../../hooks/useLibrary';
 import { useOpenDetail, useRootNavigation } from '../../navigation/detailNavigation';
 import { showError } from '../../stores/snackbarStore';
 import { spacing } from '../../theme';
-import { ConsentSheet } from '../ask/ConsentSheet';
+import { ConsentSheet } from '../../components/ConsentSheet';
 import { LinkRow } from './LinkRow';
 import { PlanCard } from './PlanCard';
 import { SignOutSheet } from './SignOutSheet';

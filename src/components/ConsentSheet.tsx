@@ -1,17 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Icon, type IconName } from '../../components/Icon';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { useLibraryActions } from '../../hooks/useLibrary';
-import { spacing } from '../../theme';
-import { getErrorText } from '../../utils/errorText';
+import { useLibraryActions } from '../hooks/useLibrary';
+import { getErrorText } from '../utils/errorText';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { FeatureList, type Feature } from './FeatureList';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
-const TERMS: { icon: IconName; title: string; description: string }[] = [
+const TERMS: Feature[] = [
   {
     icon: 'cloud-outline',
     title: 'An AI provider writes the answers',
@@ -70,22 +68,7 @@ export function ConsentSheet({ onClose }: ConsentSheetProps): ReactElement {
       <Text variant="secondary" color="textSecondary">
         Nothing leaves your account until you accept.
       </Text>
-      {TERMS.map(({ icon, title, description }) => (
-        <View key={title} style={styles.term}>
-          <Icon name={icon} size={22} color="accentText" />
-          <View style={styles.texts}>
-            <Text variant="cardTitle">{title}</Text>
-            <Text variant="preview" color="textSecondary">
-              {description}
-            </Text>
-          </View>
-        </View>
-      ))}
+      <FeatureList features={TERMS} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  term: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
-  texts: { flex: 1, gap: 2 },
-});
