@@ -82,6 +82,14 @@ describe.each([
     expect(formatDisplayUrl('https://www.example.com/docs?page=2')).toBe('example.com/docs?page=2');
   });
 
+  test.each([
+    ['/Z%C3%BCrich', '/Zürich'],
+    ['/100%', '/100%'],
+    ['/a%E2%80%AEb', '/a%E2%80%AEb'],
+  ])('the path %s is displayed as %s', (path, expected) => {
+    expect(formatDisplayUrl(`https://example.com${path}`)).toBe(`example.com${expected}`);
+  });
+
   test('normalizing twice equals normalizing once', () => {
     const property = fc.property(webUrl, (url) => {
       expect(normalizeUrl(normalizeUrl(url))).toBe(normalizeUrl(url));

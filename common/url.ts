@@ -74,10 +74,19 @@ export function getDisplayHost(text: string): string {
   return parseWebUrl(text)?.host.replace(/^www\./, '') ?? '';
 }
 
+function decodePath(path: string): string {
+  try {
+    // Control and direction characters stay escaped, so that they cannot disguise the address.
+    return decodeURI(path).replace(/\p{C}/gu, encodeURIComponent);
+  } catch {
+    return path;
+  }
+}
+
 /** Returns the URL without scheme, "www." and a lone slash: "example.com/docs?page=2". */
 export function formatDisplayUrl(text: string): string {
   const url = parseWebUrl(text);
   if (!url) return text;
-  const location = url.pathname + url.search + url.hash;
+  const location = decodePath(url.pathname) + url.search + url.hash;
   return getDisplayHost(text) + (location === '/' ? '' : location);
 }

@@ -3,9 +3,11 @@ import type { Item } from '../../common/api/types';
 import { truncateText } from '../../common/text';
 import { getDisplayHost, getPageKey } from '../../common/url';
 import type { SqlValue } from '../services/database';
+import { removeMarkdown } from './markdownText';
 import type { ItemMetadata, StoredItem } from './types';
 
 const PREVIEW_LENGTH = 160;
+const PREVIEW_MARKDOWN_LENGTH = 2_000;
 
 export const ITEM_COLUMNS = [
   'id',
@@ -56,8 +58,11 @@ function getPreviewSource(item: Item): string {
       return item.note;
     case 'voice':
       return item.transcript;
-    case 'chat':
-      return item.turns[0]?.markdown ?? '';
+    case 'chat': {
+      // The title usually repeats the first prompt.
+      const turn = item.turns.find(({ role }) => role === 'assistant') ?? item.turns[0];
+      return removeMarkdown(turn?.markdown.slice(0, PREVIEW_MARKDOWN_LENGTH) ?? '');
+    }
   }
 }
 

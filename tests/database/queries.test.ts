@@ -41,11 +41,13 @@ test('the list filters by type and context', async ({ client }) => {
   expect(rows).toMatchObject([{ id }]);
 });
 
-test("a chat's row has a preview and a turn count", async ({ client }) => {
-  await storeSyncedItems(client, [buildChat({ turns: buildTurns(['Which\nplan?', 'This one']) })]);
+test("a chat's row previews its first answer as plain text", async ({ client }) => {
+  await storeSyncedItems(client, [
+    buildChat({ turns: buildTurns(['Which\nplan?', '**This**\none']) }),
+  ]);
 
   expect((await client.read(listItems)).rows).toMatchObject([
-    { preview: 'Which plan?', turnCount: 2, site: 'chatgpt', syncState: 'synced' },
+    { preview: 'This one', turnCount: 2, site: 'chatgpt', syncState: 'synced' },
   ]);
 });
 

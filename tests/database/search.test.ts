@@ -70,6 +70,16 @@ test('a chat result names the turn that matches', async ({ client }) => {
   expect(await search(client, 'heron')).toMatchObject([{ turnId: 'turn-70', snippet: 'a heron' }]);
 });
 
+test.for([
+  ['heron', 'A heron in the guide'],
+  ['birds.example', 'A **heron** in [the guide](https://birds.example)'],
+] as const)('the chat snippet for %s is "%s"', async ([query, snippet], { client }) => {
+  const turns = buildTurns(['A **heron** in [the guide](https://birds.example)']);
+  await storeSyncedItems(client, [buildChat({ turns })]);
+
+  expect(await search(client, query)).toMatchObject([{ snippet }]);
+});
+
 test('a turn that a recapture added is found', async ({ client }) => {
   const chat = buildChat({ turns: buildTurns(['first']) });
   await storeSyncedItems(client, [chat]);

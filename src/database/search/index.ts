@@ -2,6 +2,7 @@ import type { ItemType, SearchResult } from '../../../common/api/types';
 import type { SqlExecutor, SqlValue } from '../../services/database';
 import { RESOLVED_CONTEXT_ID } from '../contexts';
 import { JSON_LIST } from '../database';
+import { removeMarkdown } from '../markdownText';
 import { getTurnPage } from '../turns';
 import { createSnippet, type Snippet } from './snippets';
 import { foldText, formatLikePatterns, formatMatchQuery, isIndexable, parseTerms } from './terms';
@@ -122,7 +123,10 @@ async function findTurnSnippet(
     position += turns.length;
     isFinished = !hasMore || best.termCount === foldedTerms.length;
   }
-  const snippet = createSnippet(best.markdown, foldedTerms);
+  // The match can be in the syntax itself, such as the URL of a link.
+  const snippet =
+    createSnippet(removeMarkdown(best.markdown), foldedTerms) ??
+    createSnippet(best.markdown, foldedTerms);
   return snippet && { ...snippet, turnId: best.turnId };
 }
 
