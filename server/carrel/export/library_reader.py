@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from carrel.ask.models import AskQuery
 from carrel.ask.schemas import AskQueryRecord
+from carrel.library.lookups import prefer_ordered_scans
 from carrel.library.models import Context, Item
 from carrel.library.paging import MAX_PAGE_ROW_COUNT, count_page_rows
 from carrel.library.records import CONTEXT_JSON, ITEM_JSON
@@ -51,6 +52,7 @@ class LibraryReader:
         is_unread: ColumnElement[bool] = true()
         while True:
             with self.session_factory() as db_session:
+                prefer_ordered_scans(db_session)
                 rows = db_session.execute(
                     select(Item.id, Item.content_byte_count)
                     .where(is_exported, is_unread)

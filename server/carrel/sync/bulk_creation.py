@@ -2,14 +2,16 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import suppress
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, union_all
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from carrel.accounts.models import User
 from carrel.auth.models import AuthScope
 from carrel.errors import CarrelError
+from carrel.library.lookups import look_up_rows
 from carrel.library.models import Chat, Item, Tombstone
 from carrel.library.schemas import ChatRecord, ItemRecord
 from carrel.library.tombstones import hash_conversation
@@ -65,38 +67,33 @@ def get_keys(records: Iterable[ItemRecord]) -> Iterator[ItemKey]:
 
 def load_used_keys(
     db_session: Session, *, user: User, records: Sequence[ItemRecord]
-) -> set[ItemKey | None]:
+) -> set[ItemKey]:
     """Return the keys of records that belong to a stored or a purged item."""
+
+    def find_keys(
+        column: InstrumentedAttribute[Any], keys: Sequence[object], *conditions: ColumnElement[bool]
+    ) -> list[Any]:
+        query = select(column).where(*conditions)
+        return [key for (key,) in look_up_rows(db_session, query, column=column, keys=keys)]
+
+    is_own_item, is_own_tombstone = Item.user_id == user.id, Tombstone.user_id == user.id
     item_ids = [record.id for record in records]
-    used_keys: set[ItemKey | None] = set(
-        db_session.scalars(
-            union_all(
-                select(Item.id).where(Item.user_id == user.id, Item.id.in_(item_ids)),
-                select(Tombstone.id).where(
-                    Tombstone.user_id == user.id, Tombstone.id.in_(item_ids)
-                ),
-            )
-        )
-    )
     chats = [record for record in records if isinstance(record, ChatRecord)]
-    if not chats:
-        return used_keys
-    stored_chats = db_session.execute(
-        select(Chat.site, Chat.conversation_id).where(
-            Chat.user_id == user.id,
-            Chat.site.in_({chat.site for chat in chats}),
-            Chat.conversation_id.in_([chat.conversation_id for chat in chats]),
-        )
-    )
-    used_keys.update(hash_conversation(**row._asdict()) for row in stored_chats)
     hashes = [key for key in get_keys(chats) if isinstance(key, bytes)]
-    return used_keys.union(
-        db_session.scalars(
-            select(Tombstone.conversation_hash).where(
-                Tombstone.user_id == user.id, Tombstone.conversation_hash.in_(hashes)
+    used_keys = {
+        *find_keys(Item.id, item_ids, is_own_item),
+        *find_keys(Tombstone.id, item_ids, is_own_tombstone),
+        *find_keys(Tombstone.conversation_hash, hashes, is_own_tombstone),
+    }
+    for site in {chat.site for chat in chats}:
+        conversation_ids = [chat.conversation_id for chat in chats if chat.site == site]
+        used_keys.update(
+            hash_conversation(site=site, conversation_id=conversation_id)
+            for conversation_id in find_keys(
+                Chat.conversation_id, conversation_ids, is_own_item, Chat.site == site
             )
         )
-    )
+    return used_keys
 
 
 def insert_items(db_session: Session, *, user: User, items: Sequence[Item]) -> None:

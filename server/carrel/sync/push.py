@@ -14,6 +14,7 @@ from carrel.accounts.models import User
 from carrel.accounts.versions import notify_change
 from carrel.auth.models import AuthScope
 from carrel.errors import CarrelError
+from carrel.library.lookups import look_up_rows
 from carrel.schemas import ApiModel, ErrorBody
 from carrel.sync import chats, contexts, items, schemas, tabs
 from carrel.sync.account_settings import update_account
@@ -117,13 +118,15 @@ def apply_mutations(
 def load_outcomes(
     db_session: Session, *, user: User, mutations: Sequence[ParsedMutation]
 ) -> dict[UUID, Outcome]:
-    records = db_session.scalars(
-        select(IdempotencyRecord).where(
-            IdempotencyRecord.user_id == user.id,
-            IdempotencyRecord.id.in_([mutation.mutation_id for mutation in mutations]),
-        )
+    rows = look_up_rows(
+        db_session,
+        select(IdempotencyRecord.id, IdempotencyRecord.status, IdempotencyRecord.record_id).where(
+            IdempotencyRecord.user_id == user.id
+        ),
+        column=IdempotencyRecord.id,
+        keys={mutation.mutation_id for mutation in mutations},
     )
-    return {record.id: Outcome(record.status, record.record_id) for record in records}
+    return {row.id: Outcome(row.status, row.record_id) for row in rows}
 
 
 def store_outcomes(db_session: Session, *, user: User, outcomes: dict[UUID, Outcome]) -> None:

@@ -2,7 +2,6 @@
 
 import json
 from collections.abc import Sequence
-from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -10,6 +9,7 @@ from sqlalchemy.orm import Session
 from carrel.accounts.models import User
 from carrel.accounts.users import build_account
 from carrel.auth.models import AuthScope
+from carrel.library.lookups import look_up_rows
 from carrel.library.models import Context, Item
 from carrel.library.records import CONTEXT_JSON, render_json_array, render_json_object
 from carrel.sync.models import MutationStatus
@@ -37,13 +37,15 @@ def render_push_response(
     outcomes: Sequence[Outcome],
 ) -> str:
     """Each result carries its record as it is after the whole batch."""
-    record_ids = {outcome.record_id for outcome in outcomes}
-    item_rows = db_session.execute(
-        select(Item.id, get_item_json(scope)).where(
-            Item.user_id == user.id, Item.id.in_(record_ids), build_item_filter(scope)
-        )
+    item_rows = look_up_rows(
+        db_session,
+        select(Item.id, get_item_json(scope).label("record")).where(
+            Item.user_id == user.id, build_item_filter(scope)
+        ),
+        column=Item.id,
+        keys={outcome.record_id for outcome in outcomes},
     )
-    item_json: dict[UUID | None, str] = dict(item_rows.all())
+    item_json = {row.id: row.record for row in item_rows}
     results = []
     for mutation, outcome in zip(mutations, outcomes, strict=True):
         record: str | None
