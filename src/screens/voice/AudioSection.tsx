@@ -73,7 +73,9 @@ function UploadState({ note, isDownloadNeeded }: UploadStateProps): ReactElement
   }
 
   const uploadedState = isDownloadNeeded ? 'remote' : 'uploaded';
-  const state = note.uploadState === 'uploaded' ? uploadedState : (upload?.state ?? 'uploading');
+  // Audio leaves the queue while its note is in Trash, and between its upload and the next pull.
+  const pendingState = upload?.state ?? (note.deletedAt === null ? 'uploading' : 'waiting');
+  const state = note.uploadState === 'uploaded' ? uploadedState : pendingState;
   const [icon, text] = UPLOAD_STATES[state];
   return (
     <View role="status" aria-live="polite" style={styles.uploadState}>

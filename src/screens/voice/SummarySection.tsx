@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { hasErrorCode } from '../../../common/api/errors';
 import { Banner } from '../../components/Banner';
+import { ScrollToViewContext } from '../../components/DetailScreen';
 import { Markdown } from '../../components/markdown/Markdown';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
@@ -39,11 +40,18 @@ export function SummarySection({
     onPress: () => navigation.navigate('Paywall', { reason: 'credits' }),
   };
 
+  const scrollToView = use(ScrollToViewContext);
+  const contentRef = useRef<View>(null);
+  // Summarise can be pressed far down a long transcript.
+  useEffect(() => {
+    if (isStreaming && contentRef.current) scrollToView(contentRef.current);
+  }, [isStreaming, scrollToView]);
+
   if (summary === '' && !isStreaming && !error) return null;
   return (
     <>
       <SectionHeading>Summary</SectionHeading>
-      <View style={styles.content}>
+      <View ref={contentRef} style={styles.content}>
         {error && (
           <Banner
             icon="alert-circle-outline"
