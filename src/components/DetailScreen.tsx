@@ -85,9 +85,11 @@ export function DetailScrollView({ title, children }: DetailScrollViewProps): Re
     if (!content.current) return;
     view.measureLayout(content.current, (_x, y) => {
       // A view that is already on the first screen stays below the item's title.
-      if (y > 4 * SCROLL_TARGET_MARGIN) {
-        scrollView.current?.scrollTo({ y: y - SCROLL_TARGET_MARGIN, animated: false });
-      }
+      const isOnFirstScreen = y < 4 * SCROLL_TARGET_MARGIN;
+      scrollView.current?.scrollTo({
+        y: isOnFirstScreen ? 0 : y - SCROLL_TARGET_MARGIN,
+        animated: false,
+      });
     });
   }, []);
 

@@ -10,6 +10,8 @@ import { spacing } from '../../theme';
 import { TurnView } from './TurnView';
 
 const PASSAGE_MARGIN = 120;
+// A passage this near the start is visible without scrolling the title away.
+const FIRST_SCREEN_HEIGHT = 240;
 
 interface TurnListProps {
   itemId: string;
@@ -30,7 +32,11 @@ export function TurnList({ itemId, assistantName, header, target }: TurnListProp
   useEffect(() => {
     const index = list.current?.props.data?.findIndex(({ id }) => id === targetId) ?? -1;
     if (!isLoaded || index < 0) return;
-    void list.current?.scrollToIndex({ index, viewOffset: passageOffset - PASSAGE_MARGIN });
+    const isOnFirstScreen =
+      Boolean(list.current?.props.ListHeaderComponent) &&
+      (list.current?.getLayout(index)?.y ?? Infinity) + passageOffset < FIRST_SCREEN_HEIGHT;
+    if (isOnFirstScreen) list.current?.scrollToOffset({ offset: 0 });
+    else void list.current?.scrollToIndex({ index, viewOffset: passageOffset - PASSAGE_MARGIN });
   }, [isLoaded, passageOffset, targetId]);
 
   if (turns.error) return <ErrorState error={turns.error} onRetry={turns.refetch} />;
