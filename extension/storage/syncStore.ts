@@ -47,13 +47,18 @@ async function savePushOutcomes(transaction: Transaction, outcomes: PushOutcome[
 }
 
 async function savePullPage(transaction: Transaction, page: PullResponse): Promise<void> {
+  const previousState = await patchState(transaction, () => ({ cursor: page.cursor }));
+  // A server that was restored from a backup starts again from 0, and may lack stored records.
+  if (page.cursor < previousState.cursor) {
+    const storeNames = ['items', 'contexts', 'captures'] as const;
+    await Promise.all(storeNames.map((name) => transaction.objectStore(name).clear()));
+  }
   await Promise.all([
     ...page.items.map((item) => saveItem(transaction, item)),
     ...page.contexts.map((context) => saveContext(transaction, context)),
     ...page.purgedIds.map((itemId) => transaction.objectStore('items').delete(itemId)),
   ]);
   await saveAccount(transaction, page.account);
-  await patchState(transaction, () => ({ cursor: page.cursor }));
 }
 
 /**

@@ -14,7 +14,8 @@ import {
   pushContext,
   pushTabSession,
 } from '../support/serverRecords';
-import { dropResponse } from '../support/testClient';
+import { createTestAccount } from '../support/testAccount';
+import { dropResponse, sendRequest } from '../support/testClient';
 import { test } from './fixtures';
 import type { TestBrowser } from './testBrowser';
 
@@ -170,6 +171,22 @@ describe('closing', () => {
     browser.tabsApi.openAll(createUrls(2));
     await browser.send('syncNow');
     await pushContents(account.api, [{ kind: 'deleteItem', itemId: id, baseUpdatedAt: updatedAt }]);
+
+    await browser.closeOpenTabs();
+
+    expect(browser.tabsApi.listWebUrls()).toEqual(createUrls(2));
+  });
+
+  test('tabs do not close if the server was restored from a backup that lacks their session', async ({
+    browser,
+    baseUrl,
+  }) => {
+    browser.tabsApi.openAll(createUrls(2));
+    await browser.saveOpenTabs();
+    // An empty account answers like this account did before the save.
+    const { token } = (await createTestAccount(baseUrl)).signIn;
+    browser.network.adapter = (config) =>
+      sendRequest({ ...config, headers: config.headers.setAuthorization(`Bearer ${token}`) });
 
     await browser.closeOpenTabs();
 
