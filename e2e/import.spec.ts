@@ -117,7 +117,7 @@ test('a free account is told how many chats fit, and gets the newest', async ({
   );
   const page = await openImportPage(extension, createChatGptExport(5));
 
-  await expect(page.getByText('there is room for 2 more')).toBeVisible();
+  await expect(page.getByText('yours has room for 2.')).toBeVisible();
   await startImport(page);
 
   await expect(getCounts(page)).toHaveText(['2 Imported', '0 Unchanged', '3 Skipped']);

@@ -22,6 +22,14 @@ const STRUCTURE_TAGS = new Set(['dt', 'dl', 'h3', 'hr']);
 /** Some tools write microseconds; the first 10 digits of any present-day epoch are its seconds. */
 const EPOCH_SECONDS = /^(\d{10})\d+$/;
 
+/** Removes the file's own indentation and line ends. */
+function formatDescription(text: string): string | null {
+  const lines = text.split(/[\r\n]+/).map((line) => line.trim());
+  return (
+    truncateText(lines.filter((line) => line !== '').join('\n'), MAX_DESCRIPTION_LENGTH) || null
+  );
+}
+
 function createBookmarkEntry(
   { attributes, title, description }: Link,
   { fallbackTime }: ParseOptions,
@@ -43,8 +51,7 @@ function createBookmarkEntry(
       deletedAt: null,
       url,
       normUrl: normalizeUrl(url),
-      description:
-        truncateText(description.replace(/\s*\n\s*/g, '\n').trim(), MAX_DESCRIPTION_LENGTH) || null,
+      description: formatDescription(description),
     },
   };
 }

@@ -60,10 +60,10 @@ function formatArtifacts(blocks: unknown[], artifacts: Map<string, Artifact>): s
 
 function getVisibleText(message: unknown): string {
   const blocks = getArray(message, 'content');
-  // With blocks, `text` can also hold the reasoning.
-  if (blocks.length === 0) return getString(message, 'text');
   const visibleBlocks = blocks.filter((block) => VISIBLE_BLOCK_TYPES.has(getString(block, 'type')));
-  return joinBlocks(visibleBlocks.map((block) => getString(block, 'text')));
+  const blockText = joinBlocks(visibleBlocks.map((block) => getString(block, 'text')));
+  // Old exports have only `text`. Next to hidden blocks, it can hold their content too.
+  return blockText || (visibleBlocks.length === blocks.length ? getString(message, 'text') : '');
 }
 
 function formatAttachments(message: unknown): string[] {

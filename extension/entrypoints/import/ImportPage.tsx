@@ -124,10 +124,12 @@ export function ImportPage(): ReactElement {
         <h1>Import your history</h1>
         <p className="secondary-text">
           Bring in past chats, bookmarks and tabs with their original dates. Files are read in this
-          browser, and are never uploaded.
+          browser, and only the items you import leave it.
         </p>
       </header>
-      <PageContent />
+      <div className="import-steps" aria-live="polite">
+        <PageContent />
+      </div>
     </main>
   );
 }

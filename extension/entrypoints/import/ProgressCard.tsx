@@ -26,12 +26,10 @@ export function ProgressCard({
   return (
     <section className="card import-card">
       <FileSummary files={files} scan={scan} />
-      <div className="import-progress">
-        <div className="import-row" role="status">
+      <div className="import-progress" aria-live="off">
+        <div className="import-row">
           <h2>{label}</h2>
-          <span className="secondary-text" aria-hidden>
-            {Math.floor(fraction * 100)}%
-          </span>
+          <span className="secondary-text">{Math.floor(fraction * 100)}%</span>
         </div>
         <progress aria-label={label} value={fraction} />
         <p className="secondary-text">{detail}</p>

@@ -42,7 +42,7 @@ export function ResultCard({ result, onContinue, onReset }: ResultCardProps): Re
       />
       <div className="import-actions">
         {outcome !== 'finished' && (
-          <Button variant="accent" autoFocus onClick={onContinue}>
+          <Button variant="accent" onClick={onContinue}>
             Continue
           </Button>
         )}

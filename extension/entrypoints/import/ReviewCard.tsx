@@ -22,7 +22,7 @@ function getLimitText(capacity: number): string {
   const room =
     capacity === 0
       ? 'and yours is full'
-      : `so there is room for ${capacity} more. Carrel takes the newest`;
+      : `and yours has room for ${capacity}. Carrel takes the newest`;
   return `The free plan holds ${FREE_ITEM_LIMIT} items, ${room}. To add the rest, upgrade to Pro in the app and import this file again.`;
 }
 
@@ -80,7 +80,7 @@ export function ReviewCard({
       )}
       <div className="import-actions">
         {selectedCount > 0 && (
-          <Button variant="accent" autoFocus onClick={onConfirm}>
+          <Button variant="accent" onClick={onConfirm}>
             Import {formatItemCount(selectedCount, scan.items)}
           </Button>
         )}

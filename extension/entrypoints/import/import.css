@@ -7,6 +7,12 @@
   padding: 32px 16px 48px;
 }
 
+.import-steps {
+  display: flex;
+  flex-direction: column;
+  gap: 24px;
+}
+
 .import-page h1 {
   margin-bottom: 8px;
   font-size: 28px;
@@ -98,12 +104,12 @@ progress {
   height: 6px;
   border: 0;
   border-radius: 3px;
+  background: var(--border);
   appearance: none;
 }
 
-progress,
 progress::-webkit-progress-bar {
-  background: var(--border);
+  background: none;
 }
 
 progress::-webkit-progress-value {
