@@ -1,9 +1,9 @@
 """The error hierarchy and its handlers. Messages name parameters and ids, never content."""
 
 import logging
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from http import HTTPStatus
-from typing import ClassVar
+from typing import Any, ClassVar
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -12,6 +12,10 @@ from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
 from carrel.schemas import ErrorBody
+
+MAX_REPORTED_ERROR_COUNT = 5
+# A failed connection, and an exhausted pool.
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
 logger = logging.getLogger(__name__)
 
@@ -52,6 +56,14 @@ def create_error_response(
     return JSONResponse(ErrorBody(code=code, message=message).model_dump(), status_code, headers)
 
 
+def describe_validation_errors(details: Sequence[Mapping[str, Any]]) -> str:
+    """Name the first invalid fields. Their input is left out: it may be private or unencodable."""
+    return "; ".join(
+        f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}"
+        for detail in details[:MAX_REPORTED_ERROR_COUNT]
+    )
+
+
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(CarrelError)
     async def handle_carrel_error(_: Request, error: CarrelError) -> JSONResponse:
@@ -64,13 +76,14 @@ def add_error_handlers(app: FastAPI) -> None:
             headers=error.headers,
         )
 
-    @app.exception_handler(exc.OperationalError)
-    @app.exception_handler(exc.TimeoutError)
-    async def handle_database_outage(_: Request, error: exc.SQLAlchemyError) -> JSONResponse:
+    async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
         logger.error("The database is unavailable", exc_info=error)
         return create_error_response(
             status_code=503, code=UnavailableError.code, message="the database is unavailable"
         )
+
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_outage)
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
@@ -83,8 +96,5 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        # The default handler echoes the input, which may be private or not encodable.
-        message = "; ".join(
-            f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}" for detail in error.errors()
-        )
+        message = describe_validation_errors(error.errors())
         return create_error_response(status_code=422, code="invalid_request", message=message)

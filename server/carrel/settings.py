@@ -62,6 +62,7 @@ class Settings(DatabaseSettings):
     llm_base_url: BaseUrl | None = None
     llm_model: str | None = None
     llm_api_key: SecretStr | None = None
+    llm_timeout_seconds: PositiveFloat = 60
 
 
 class SmtpSettings(BaseSettings):

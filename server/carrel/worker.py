@@ -1,6 +1,6 @@
 """The Celery entry point: `celery -A carrel.worker worker`, and one `celery -A carrel.worker beat`.
 
-Every task finds its work in PostgreSQL, so a lost or repeated message is harmless.
+Every task finds its work in PostgreSQL or on disk, so a lost or repeated message is harmless.
 """
 
 from functools import cache
@@ -45,6 +45,11 @@ def remove_pending_audio() -> None:
 
 
 @app.task
+def remove_abandoned_uploads() -> None:
+    MediaStore(settings.media_directory).delete_abandoned_files()
+
+
+@app.task
 def delete_expired_auth_records() -> None:
     with get_session_factory().begin() as db_session:
         cleanup.delete_expired_auth_records(db_session)
@@ -52,4 +57,5 @@ def delete_expired_auth_records() -> None:
 
 app.add_periodic_task(crontab(minute="0"), purge_expired_items.s())
 app.add_periodic_task(crontab(minute="*/5"), remove_pending_audio.s())
+app.add_periodic_task(crontab(minute="15"), remove_abandoned_uploads.s())
 app.add_periodic_task(crontab(minute="30"), delete_expired_auth_records.s())

@@ -9,6 +9,7 @@ const DEFAULT_TEXT = 'Something went wrong. Please try again.';
 const TEXT_BY_CODE: Record<string, string> = {
   unreachable: 'Carrel could not be reached. Check your connection and try again.',
   timeout: 'Carrel took too long to answer. Please try again.',
+  unavailable: 'Carrel is unavailable right now. Please try again in a moment.',
   rate_limited: 'That was too many attempts. Wait a few minutes and try again.',
   payload_too_large: 'This is too large to send.',
   invalid_url: INVALID_URL_TEXT,

@@ -22,16 +22,16 @@ from carrel.ask.language_model import (
 )
 from carrel.ask.marks import MarkRewriter
 from carrel.ask.models import CreditReservation
-from carrel.ask.reservations import RESERVATION_LIFETIME, release_reservation
+from carrel.ask.reservations import RENEWAL_INTERVAL, release_reservation, renew_reservation
 from carrel.ask.schemas import Citation, DoneEvent, ErrorEvent, StreamEvent, TokenEvent
-from carrel.errors import CarrelError
+from carrel.errors import DATABASE_OUTAGE_ERRORS, CarrelError, UnavailableError
 from carrel.limits import MAX_NOTE_BODY_LENGTH
 from carrel.schemas import UNSTORABLE_CHARACTERS
 
 logger = logging.getLogger(__name__)
 
 CREDITS_PER_GENERATION = 1
-GENERATION_TIMEOUT = RESERVATION_LIFETIME - timedelta(minutes=1)
+GENERATION_TIMEOUT = timedelta(minutes=3)
 # An answer can be saved as a note.
 MAX_ANSWER_LENGTH = MAX_NOTE_BODY_LENGTH
 
@@ -75,6 +75,7 @@ class GenerationRunner:
     task_group: asyncio.TaskGroup
     session_factory: sessionmaker[Session]
     timeout: timedelta = GENERATION_TIMEOUT
+    renewal_interval: timedelta = RENEWAL_INTERVAL
 
     def start_job(self, job: GenerationJob) -> AsyncIterator[StreamEvent]:
         """Start job on the running event loop. It finishes even if nobody reads its events."""
@@ -84,21 +85,20 @@ class GenerationRunner:
 
     async def _run_job(self, job: GenerationJob, emit_event: Callable[[StreamEvent], None]) -> None:
         ask_id = job.reservation.id
+        renewal = asyncio.create_task(self._keep_reserved(job.reservation))
         try:
             generated = await self._generate_text(job, emit_event)
             citations = await asyncio.to_thread(self._store_and_charge, job, generated)
         # An exception that left this task would cancel every other job in task_group.
         except Exception as error:
             # Only Carrel's own messages are known to hold no content.
-            code, reason = (
-                (error.code, str(error))
-                if isinstance(error, CarrelError)
-                else ("server_error", None)
-            )
+            reason = str(error) if isinstance(error, CarrelError) else None
             logger.exception("Generation failed", extra={"ask_id": ask_id, "reason": reason})
             await asyncio.to_thread(self._release_credit, job.reservation)
-            emit_event(ErrorEvent(code=code))
+            emit_event(ErrorEvent(code=get_error_code(error)))
             return
+        finally:
+            renewal.cancel()
         for citation in citations:
             emit_event(citation)
         emit_event(DoneEvent(ask_id=ask_id, credits_used=CREDITS_PER_GENERATION))
@@ -130,12 +130,30 @@ class GenerationRunner:
             notify_change(db_session, user_id=user.id)
             return citations
 
+    async def _keep_reserved(self, reservation: CreditReservation) -> None:
+        while True:
+            await asyncio.sleep(self.renewal_interval.total_seconds())
+            await asyncio.to_thread(self._renew_credit, reservation)
+
+    def _renew_credit(self, reservation: CreditReservation) -> None:
+        try:
+            with self.session_factory.begin() as db_session:
+                renew_reservation(db_session, reservation=reservation)
+        except SQLAlchemyError:
+            logger.exception("Reservation was not renewed", extra={"ask_id": reservation.id})
+
     def _release_credit(self, reservation: CreditReservation) -> None:
         try:
             with self.session_factory.begin() as db_session:
                 release_reservation(db_session, reservation=reservation)
         except SQLAlchemyError:
             logger.exception("Reservation is left to expire", extra={"ask_id": reservation.id})
+
+
+def get_error_code(error: Exception) -> str:
+    if isinstance(error, CarrelError):
+        return error.code
+    return UnavailableError.code if isinstance(error, DATABASE_OUTAGE_ERRORS) else "server_error"
 
 
 async def stream_tokens(job: GenerationJob, rewriter: MarkRewriter) -> AsyncIterator[str]:

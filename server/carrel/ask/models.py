@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, Index, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -47,4 +47,6 @@ class CreditReservation(UserRecord):
 
     __tablename__ = "credit_reservations"
 
+    # Distinguishes a retry of the askId from an earlier generation that lost its reservation.
+    attempt_id: Mapped[UUID] = mapped_column(default=uuid4)
     expires_at: Mapped[datetime]

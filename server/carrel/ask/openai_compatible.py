@@ -1,5 +1,6 @@
 """A LanguageModel for any endpoint that speaks OpenAI's chat completions protocol."""
 
+import asyncio
 from collections.abc import AsyncGenerator, Sequence
 from typing import cast
 
@@ -14,7 +15,6 @@ from carrel.ask.language_model import (
 )
 from carrel.settings import Settings
 
-READ_TIMEOUT_SECONDS = 60
 MAX_RETRY_COUNT = 2
 OVERLOAD_STATUS_CODES = (429, 503)
 # The client refuses an empty key, and would otherwise read OPENAI_API_KEY.
@@ -22,26 +22,31 @@ PLACEHOLDER_API_KEY = "none"
 
 
 class OpenAiCompatibleModel:
-    def __init__(self, client: openai.AsyncOpenAI, *, model_name: str) -> None:
-        self._client = client
+    def __init__(
+        self, client: openai.AsyncOpenAI, *, model_name: str, timeout_seconds: float
+    ) -> None:
+        self._client = client.with_options(timeout=timeout_seconds)
+        self._timeout_seconds = timeout_seconds
         self._model_name = model_name
 
     async def stream_answer(self, messages: Sequence[Message]) -> AsyncGenerator[str, None]:
         finish_reason = None
         # A provider's error text can quote the prompt, so neither it nor its cause is kept.
         try:
-            stream = await self._client.chat.completions.create(
-                model=self._model_name,
-                messages=[to_message_param(message) for message in messages],
-                stream=True,
-            )
+            # The client's own timeout starts again with each retry.
+            async with asyncio.timeout(self._timeout_seconds):
+                stream = await self._client.chat.completions.create(
+                    model=self._model_name,
+                    messages=[to_message_param(message) for message in messages],
+                    stream=True,
+                )
             async with stream:
                 async for chunk in stream:
                     for choice in chunk.choices:
                         finish_reason = choice.finish_reason or finish_reason
                         if choice.delta.content:
                             yield choice.delta.content
-        except openai.APITimeoutError:
+        except (TimeoutError, openai.APITimeoutError):
             raise LanguageModelTimeoutError("The provider request timed out") from None
         except openai.APIStatusError as error:
             is_overloaded = error.status_code in OVERLOAD_STATUS_CODES
@@ -67,7 +72,8 @@ def create_language_model(settings: Settings) -> OpenAiCompatibleModel | None:
     client = openai.AsyncOpenAI(
         base_url=settings.llm_base_url,
         api_key=api_key or PLACEHOLDER_API_KEY,
-        timeout=READ_TIMEOUT_SECONDS,
         max_retries=MAX_RETRY_COUNT,
     )
-    return OpenAiCompatibleModel(client, model_name=settings.llm_model)
+    return OpenAiCompatibleModel(
+        client, model_name=settings.llm_model, timeout_seconds=settings.llm_timeout_seconds
+    )

@@ -1,9 +1,9 @@
 """Holds a credit while the model writes."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, and_, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from carrel.accounts.credits import NoCreditsError, count_credits
@@ -11,8 +11,11 @@ from carrel.accounts.models import User
 from carrel.ask.models import CreditReservation
 from carrel.errors import CarrelError
 
-# Longer than any generation, so only a reservation whose process died expires.
-RESERVATION_LIFETIME = timedelta(minutes=4)
+# A running generation renews its reservation, so this is how long a killed process holds a credit.
+RESERVATION_LIFETIME = timedelta(seconds=10)
+RENEWAL_INTERVAL = RESERVATION_LIFETIME / 4
+# The database's clock, on which all replicas agree. now() would precede the wait for the lock.
+CURRENT_TIME = func.clock_timestamp()
 
 
 class AnswerInProgressError(CarrelError):
@@ -22,10 +25,9 @@ class AnswerInProgressError(CarrelError):
 
 def reserve_credit(db_session: Session, *, user: User, ask_id: UUID) -> CreditReservation:
     """Reserve one of user's unreserved credits. The caller holds the lock on user."""
-    now = datetime.now(UTC)
     db_session.execute(
         delete(CreditReservation).where(
-            CreditReservation.user_id == user.id, CreditReservation.expires_at <= now
+            CreditReservation.user_id == user.id, CreditReservation.expires_at <= CURRENT_TIME
         )
     )
     reserved_ids = db_session.scalars(
@@ -36,22 +38,34 @@ def reserve_credit(db_session: Session, *, user: User, ask_id: UUID) -> CreditRe
     if count_credits(user) <= len(reserved_ids):
         raise NoCreditsError(f"No credit is available; reserved_count={len(reserved_ids)}")
     reservation = CreditReservation(
-        user_id=user.id, id=ask_id, expires_at=now + RESERVATION_LIFETIME
+        user_id=user.id, id=ask_id, expires_at=CURRENT_TIME + RESERVATION_LIFETIME
     )
     db_session.add(reservation)
+    db_session.flush()
     return reservation
+
+
+def build_reservation_filter(reservation: CreditReservation) -> ColumnElement[bool]:
+    return and_(
+        CreditReservation.user_id == reservation.user_id,
+        CreditReservation.id == reservation.id,
+        CreditReservation.attempt_id == reservation.attempt_id,
+    )
+
+
+def renew_reservation(db_session: Session, *, reservation: CreditReservation) -> None:
+    db_session.execute(
+        update(CreditReservation)
+        .where(build_reservation_filter(reservation))
+        .values(expires_at=CURRENT_TIME + RESERVATION_LIFETIME)
+    )
 
 
 def release_reservation(db_session: Session, *, reservation: CreditReservation) -> bool:
     """Delete reservation. Return False if it expired and a later request removed it."""
     released_id = db_session.scalar(
         delete(CreditReservation)
-        .where(
-            CreditReservation.user_id == reservation.user_id,
-            CreditReservation.id == reservation.id,
-            # A retry of the same askId has a later expiry, and keeps its own reservation.
-            CreditReservation.expires_at == reservation.expires_at,
-        )
+        .where(build_reservation_filter(reservation))
         .returning(CreditReservation.id)
     )
     return released_id is not None

@@ -8,24 +8,32 @@ from carrel.accounts.models import User
 from carrel.auth.auth_sessions import record_use
 from carrel.auth.models import AuthScope
 from carrel.auth.rate_limits import count_request, get_client_network
-from carrel.auth.tokens import Caller, authenticate_token
+from carrel.auth.tokens import Caller, authenticate_token, decode_token
 from carrel.database import DbSession, SessionFactory
 from carrel.errors import ForbiddenError, UnauthorizedError
 from carrel.logs import set_logged_user_id
 from carrel.settings import AppSettings
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+BEARER_SCHEME = HTTPBearer(auto_error=False)
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(BEARER_SCHEME)]
+
+
+def get_token(credentials: HTTPAuthorizationCredentials | None) -> str:
+    if credentials is None:
+        raise UnauthorizedError("Authorization header has no bearer token")
+    return credentials.credentials
+
+
+async def require_signed_token(request: Request) -> None:
+    """Check only the token's signature, which needs no database. It may be revoked."""
+    decode_token(get_token(await BEARER_SCHEME(request)), settings=request.app.state.settings)
 
 
 def get_caller(
     credentials: BearerCredentials, db_session: DbSession, settings: AppSettings
 ) -> Caller:
     """Authenticate and count the request. It commits, so a route starts its own transaction."""
-    if credentials is None:
-        raise UnauthorizedError("Authorization header has no bearer token")
-    caller = authenticate_token(db_session, settings=settings, token=credentials.credentials)
+    caller = authenticate_token(db_session, settings=settings, token=get_token(credentials))
     set_logged_user_id(caller.user.id)
     count_request(
         db_session,

@@ -43,11 +43,15 @@ def sign_in_device(
     return SignInResponse(token=token, account=build_account(user))
 
 
-def authenticate_token(db_session: Session, *, settings: Settings, token: str) -> Caller:
+def decode_token(token: str, *, settings: Settings) -> dict[str, str]:
     try:
-        claims = jwt.decode(token, load_signing_key(settings), algorithms=[ALGORITHM])
+        return jwt.decode(token, load_signing_key(settings), algorithms=[ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("token is invalid") from error
+
+
+def authenticate_token(db_session: Session, *, settings: Settings, token: str) -> Caller:
+    claims = decode_token(token, settings=settings)
     user_id = UUID(claims["sub"])
     row = db_session.execute(
         select(User, AuthSession)

@@ -2,6 +2,7 @@
 
 import os
 import shutil
+import time
 from collections.abc import AsyncIterable, AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
@@ -17,6 +18,8 @@ from fastapi.concurrency import run_in_threadpool
 from carrel.settings import AppSettings
 
 PRIVATE_DIRECTORY_MODE = 0o700
+# A file is staged only after its upload has arrived, and for no longer than a local copy takes.
+MAX_STAGED_FILE_AGE_SECONDS = 60 * 60
 
 
 @dataclass(frozen=True)
@@ -45,8 +48,13 @@ class MediaStore:
                 await aiofiles.os.remove(staged_path)
 
     def publish(self, staged_path: Path, *, user_id: UUID, note_id: UUID) -> None:
-        """Make a staged file the note's recording, atomically."""
+        """Make a staged file the note's recording, atomically and durably."""
         staged_path.replace(self._get_path(user_id, note_id))
+        directory_descriptor = os.open(staged_path.parent, os.O_RDONLY)
+        try:
+            os.fsync(directory_descriptor)
+        finally:
+            os.close(directory_descriptor)
 
     def write(self, content: bytes, *, user_id: UUID, note_id: UUID) -> None:
         """Store a recording that is already in memory."""
@@ -62,6 +70,13 @@ class MediaStore:
     def delete_user(self, *, user_id: UUID) -> None:
         with suppress(FileNotFoundError):
             shutil.rmtree(self.directory / str(user_id))
+
+    def delete_abandoned_files(self) -> None:
+        """Delete the staged files that killed processes left."""
+        for path in self.directory.glob("*/*.part"):
+            with suppress(FileNotFoundError):
+                if time.time() - path.stat().st_mtime > MAX_STAGED_FILE_AGE_SECONDS:
+                    path.unlink()
 
     def _get_path(self, user_id: UUID, note_id: UUID) -> Path:
         return self.directory / str(user_id) / f"{note_id}.wav"

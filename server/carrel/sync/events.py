@@ -5,11 +5,11 @@ from collections.abc import AsyncIterator
 from contextlib import suppress
 
 from anyio import CapacityLimiter, to_thread
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session, sessionmaker
 from sse_starlette import ServerSentEvent
 
 from carrel.auth.models import AuthSession
+from carrel.errors import DATABASE_OUTAGE_ERRORS
 from carrel.sync.listener import ChangeListener
 
 REVOCATION_CHECK_INTERVAL_SECONDS = 60
@@ -41,6 +41,6 @@ class ChangeStreams:
         try:
             with self._session_factory() as db_session:
                 return db_session.get(AuthSession, (auth_session.user_id, auth_session.id)) is None
-        except OperationalError:
+        except DATABASE_OUTAGE_ERRORS:
             # The listener wakes this stream again when the database is back.
             return False

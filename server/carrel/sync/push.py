@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 from carrel.accounts.models import User
 from carrel.accounts.versions import notify_change
 from carrel.auth.models import AuthScope
-from carrel.errors import CarrelError
+from carrel.errors import CarrelError, describe_validation_errors
 from carrel.library.lookups import look_up_rows
 from carrel.schemas import ApiModel, ErrorBody
 from carrel.sync import chats, contexts, items, schemas, tabs
@@ -26,7 +26,6 @@ from carrel.sync.schemas import Mutation
 from carrel.sync.scopes import require_permission
 
 MUTATION_ADAPTER: TypeAdapter[Mutation] = TypeAdapter(Mutation)
-MAX_REPORTED_ERROR_COUNT = 5
 # Caused by a mutation's values, so a retry would fail again and block the device's other changes.
 REFUSED_ROW_ERRORS = (DataError, IntegrityError)
 
@@ -50,10 +49,7 @@ def parse_mutation(raw_mutation: object) -> ParsedMutation:
     try:
         return MUTATION_ADAPTER.validate_python(raw_mutation)
     except ValidationError as error:
-        message = "; ".join(
-            f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}"
-            for detail in error.errors()[:MAX_REPORTED_ERROR_COUNT]
-        )
+        message = describe_validation_errors(error.errors())
         body = ErrorBody(code=InvalidMutationError.code, message=message)
         return MalformedMutation(parse_mutation_id(raw_mutation), body)
 

@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
+from anyio import Semaphore
 from fastapi import APIRouter, FastAPI, Query, Request, Response, status
 from sse_starlette import EventSourceResponse
 
@@ -17,6 +18,7 @@ from carrel.sync.listener import ChangeListener
 from carrel.sync.pull import render_pull_response
 from carrel.sync.push import apply_mutations, parse_mutation
 from carrel.sync.push_results import get_rejected_item_ids, render_push_response
+from carrel.sync.push_route import MAX_CONCURRENT_LARGE_PUSHES, PushRoute
 from carrel.sync.schemas import PullResponse, PurgeItem, PushRequest, PushResponse
 
 
@@ -30,10 +32,17 @@ async def provide_change_streams(app: FastAPI) -> AsyncIterator[None]:
     await listener.close()
 
 
+@asynccontextmanager
+async def provide_large_push_semaphore(app: FastAPI) -> AsyncIterator[None]:
+    app.state.large_push_semaphore = Semaphore(MAX_CONCURRENT_LARGE_PUSHES)
+    yield
+
+
 router = APIRouter(prefix="/sync", tags=["sync"], lifespan=provide_change_streams)
+push_router = APIRouter(route_class=PushRoute, lifespan=provide_large_push_semaphore)
 
 
-@router.post(
+@push_router.post(
     "/push",
     response_model=PushResponse,
     responses={402: {"model": PushResponse, "description": "The free item limit refused items"}},
@@ -56,6 +65,9 @@ def push_mutations(
     is_limited = bool(get_rejected_item_ids(outcomes))
     status_code = status.HTTP_402_PAYMENT_REQUIRED if is_limited else status.HTTP_200_OK
     return Response(content, status_code, media_type="application/json")
+
+
+router.include_router(push_router)
 
 
 @router.get("/pull", response_model=PullResponse)

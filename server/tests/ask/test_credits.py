@@ -7,7 +7,7 @@ from itertools import islice
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import func, select, update
 
 from carrel.ask.models import CreditReservation
 from tests.support.ask import (
@@ -19,6 +19,7 @@ from tests.support.ask import (
     set_credits,
 )
 from tests.support.library import create_note, pull
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture(autouse=True)
@@ -38,6 +39,11 @@ def expire_reservations(session_factory, user):
             .where(CreditReservation.user_id == user.id)
             .values(expires_at=datetime.now(UTC))
         )
+
+
+def set_renewal_interval(app, **duration):
+    runner = app.state.generation_runner
+    app.state.generation_runner = replace(runner, renewal_interval=timedelta(**duration))
 
 
 def test_answer_takes_one_credit(client):
@@ -166,9 +172,27 @@ def test_expired_reservation_frees_its_credit(client, session_factory, user):
     assert ask_question(client, "rent").done["creditsUsed"] == 1
 
 
-def test_generation_that_lost_its_reservation_is_not_charged(
-    client, language_model, session_factory, start_held_request, user
+def test_running_generation_keeps_its_reservation(
+    app, client, session_factory, start_held_request, user
 ):
+    set_renewal_interval(app, milliseconds=10)
+    ask_id = str(uuid4())
+    start_held_request("rent", ask_id=ask_id)
+    is_renewed = select(CreditReservation.expires_at > func.now() + timedelta(seconds=1)).where(
+        CreditReservation.user_id == user.id
+    )
+
+    expire_reservations(session_factory, user)
+    with app.state.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        wait_until(lambda: connection.scalar(is_renewed))
+
+    assert post_ask(client, "rent", ask_id=ask_id).json()["code"] == "answer_in_progress"
+
+
+def test_generation_that_lost_its_reservation_is_not_charged(
+    app, client, language_model, session_factory, start_held_request, user
+):
+    set_renewal_interval(app, hours=1)
     late_response = start_held_request("rent")
     expire_reservations(session_factory, user)
     ask_question(client, "zebrafish")
@@ -180,6 +204,7 @@ def test_generation_that_lost_its_reservation_is_not_charged(
 
 
 def test_no_connection_is_held_while_the_model_writes(app, start_held_request):
+    set_renewal_interval(app, hours=1)
     start_held_request("rent")
 
     assert app.state.engine.pool.checkedout() == 0

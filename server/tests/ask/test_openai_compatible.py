@@ -2,8 +2,9 @@
 
 import asyncio
 import json
+import socket
+from select import select
 
-import openai
 import pytest
 
 from carrel.ask.language_model import (
@@ -12,7 +13,7 @@ from carrel.ask.language_model import (
     LanguageModelTimeoutError,
     Message,
 )
-from carrel.ask.openai_compatible import OpenAiCompatibleModel, create_language_model
+from carrel.ask.openai_compatible import create_language_model
 from carrel.settings import Settings
 from tests.support.model_provider import DONE, STOP, format_chunk, format_event, run_model_provider
 
@@ -27,9 +28,15 @@ def create_settings(**values):
     return Settings.model_construct(**values)
 
 
+def create_model(base_url, **values):
+    return create_language_model(
+        create_settings(llm_base_url=base_url, llm_model="small", **values)
+    )
+
+
 @pytest.fixture
 def model(provider):
-    return create_language_model(create_settings(llm_base_url=provider.base_url, llm_model="small"))
+    return create_model(provider.base_url)
 
 
 def read_answer(model):
@@ -122,9 +129,23 @@ def test_error_omits_the_providers_message(provider, model):
 def test_silent_stream_times_out(provider):
     provider.responses = [(200, format_chunk(content="The fee"))]
     provider.may_close.clear()
-    client = openai.AsyncOpenAI(
-        base_url=provider.base_url, api_key="key", timeout=0.1, max_retries=0
-    )
 
     with pytest.raises(LanguageModelTimeoutError):
-        read_answer(OpenAiCompatibleModel(client, model_name="small"))
+        read_answer(create_model(provider.base_url, llm_timeout_seconds=0.5))
+
+
+def test_provider_that_never_answers_gets_one_timeout_not_one_per_retry():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}/v1"
+        with pytest.raises(LanguageModelTimeoutError):
+            read_answer(create_model(base_url, llm_timeout_seconds=0.5))
+
+        assert count_pending_connections(listener) <= 1
+
+
+def count_pending_connections(listener):
+    connection_count = 0
+    while select([listener], [], [], 0)[0]:
+        listener.accept()[0].close()
+        connection_count += 1
+    return connection_count

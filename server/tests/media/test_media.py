@@ -1,4 +1,5 @@
 import io
+import os
 import wave
 from uuid import uuid4
 
@@ -242,6 +243,19 @@ def test_delete_removes_only_the_notes_recording(tmp_path):
     store.delete(user_id=user_id, note_id=deleted_id)
 
     assert [path.stem for path in tmp_path.rglob("*.*")] == [str(kept_id)]
+
+
+def test_only_old_staged_files_count_as_abandoned(tmp_path):
+    user_directory = tmp_path / str(uuid4())
+    user_directory.mkdir()
+    for name in ("new.part", "old.part", "old.wav"):
+        (user_directory / name).touch()
+    for path in user_directory.glob("old.*"):
+        os.utime(path, (0, 0))
+
+    MediaStore(tmp_path).delete_abandoned_files()
+
+    assert sorted(path.name for path in user_directory.iterdir()) == ["new.part", "old.wav"]
 
 
 def test_delete_user_keeps_other_users_recordings(tmp_path):

@@ -144,5 +144,18 @@ def test_push_of_more_than_200_mutations_is_refused(client):
     assert "200" in response.json()["message"]
 
 
+def test_brackets_and_quotes_inside_text_do_not_count_as_json_tokens(client):
+    body = '{["\\,' * 10_000
+    mutations = [build_mutation("createItem", item=library.build_note(body=body))] * 30
+
+    assert post_push(client, *mutations).status_code == 200
+
+
+def test_push_without_a_valid_token_is_refused_before_its_body_is_parsed(anonymous_client):
+    headers = {"Authorization": "Bearer invalid", "Content-Type": "application/json"}
+
+    assert anonymous_client.post("/sync/push", content="{", headers=headers).status_code == 401
+
+
 def test_push_of_more_than_10_megabytes_is_refused(client):
     assert post_push(client, "." * limits.MAX_PUSH_BYTES).status_code == 413
