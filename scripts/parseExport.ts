@@ -34,6 +34,11 @@ if (path === undefined || extraArguments.length > 0) {
   process.exit(2);
 }
 
+// A reader such as `head` closes the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) =>
+  process.exit(error.code === 'EPIPE' ? 0 : 1),
+);
+
 // npm runs a script in the repository's root, and names the caller's directory in INIT_CWD.
 printExport(resolve(process.env.INIT_CWD ?? '.', path)).catch((error: Error) => {
   console.error(

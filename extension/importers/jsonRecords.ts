@@ -3,7 +3,8 @@ import { JSONParser, TokenType } from '@streamparser/json';
 import { ImportError } from './errors';
 import { limitRecordLength } from './recordLimit';
 
-/** Each level takes far more memory than the one character that opens it. */
+/** Per record. An object or an array takes far more memory than the characters that open it. */
+const MAX_CONTAINER_COUNT = 2_000_000;
 const MAX_NESTING_DEPTH = 200;
 
 export interface JsonRecord {
@@ -12,13 +13,18 @@ export interface JsonRecord {
   isRoot: boolean;
 }
 
-function limitNestingDepth(parser: JSONParser): void {
+function limitContainers(parser: JSONParser, getRecordCount: () => number): void {
   let depth = 0;
+  let containerCount = 0;
+  let recordCount = 0;
   parser.onToken = ({ token }) => {
-    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth += 1;
     if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth -= 1;
-    if (depth > MAX_NESTING_DEPTH)
-      throw new RangeError(`JSON is nested deeper than ${MAX_NESTING_DEPTH}`);
+    if (token !== TokenType.LEFT_BRACE && token !== TokenType.LEFT_BRACKET) return;
+    depth += 1;
+    containerCount = recordCount === getRecordCount() ? containerCount + 1 : 1;
+    recordCount = getRecordCount();
+    if (depth > MAX_NESTING_DEPTH) throw new ImportError('damaged');
+    if (containerCount > MAX_CONTAINER_COUNT) throw new ImportError('recordTooLarge');
   };
 }
 
@@ -36,7 +42,7 @@ export async function* readJsonRecords(
   const records: JsonRecord[] = [];
   let recordCount = 0;
   let isComplete = false;
-  limitNestingDepth(parser);
+  limitContainers(parser, () => recordCount);
   parser.onValue = ({ value, parent, stack }) => {
     const isRoot = stack.length === 0;
     isComplete = isRoot;
@@ -49,7 +55,7 @@ export async function* readJsonRecords(
     try {
       parser.write(chunk);
     } catch (error) {
-      throw new ImportError('damaged', { cause: error });
+      throw error instanceof ImportError ? error : new ImportError('damaged', { cause: error });
     }
     yield* records.splice(0);
   }

@@ -161,6 +161,7 @@ test.each([
   ['a web page', 'unrecognized', '<html><a href="https://a.example/">Home</a></html>'],
   ['cut-off JSON', 'truncated', JSON.stringify(CHAT_EXPORTS.chatgpt).slice(0, -20)],
   ['invalid JSON', 'damaged', '[{"mapping": nothing}]'],
+  ['a record of millions of arrays', 'recordTooLarge', `[[${'[],'.repeat(2_100_000)}`],
   ['endlessly nested JSON', 'damaged', '['.repeat(100_000)],
   [
     "another product's activity",
