@@ -52,12 +52,16 @@ function convertTab(tab: BrowserTab): OpenTab | null {
   };
 }
 
+/** A tab that has only begun to load has no URL either. */
+function isUnreadable(tab: BrowserTab): boolean {
+  return !tab.incognito && !tab.url && tab.status !== 'loading';
+}
+
 export async function listOpenTabs(tabsApi: TabsApi): Promise<OpenTabs> {
   const browserTabs = await tabsApi.query({});
   return {
     tabs: browserTabs.map(convertTab).filter((tab) => tab !== null),
-    unreadableTabCount: browserTabs.filter((tab) => !tab.incognito && !tab.url && !tab.pendingUrl)
-      .length,
+    unreadableTabCount: browserTabs.filter(isUnreadable).length,
   };
 }
 

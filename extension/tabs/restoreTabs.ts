@@ -30,9 +30,24 @@ interface Page {
 /** Two restores at once would both find a page missing, and both open it. */
 const runExclusively = pLimit(1);
 
-/** Firefox reports a new tab as a complete about:blank before it starts to load. */
+/** The URL that each restored tab was opened with, by tab id, until the tab reports its own. */
+const startingTabUrls = new Map<number, string>();
+
+/** Until its page commits, a new tab has an empty URL in Chromium and about:blank in Firefox. */
+function isBlank(tab: BrowserTab): boolean {
+  return !tab.url || tab.url === 'about:blank';
+}
+
 function isLoading(tab: BrowserTab | null): boolean {
-  return tab !== null && (tab.status === 'loading' || tab.url === 'about:blank');
+  return tab !== null && (tab.status === 'loading' || isBlank(tab));
+}
+
+async function listStartingPages(tabsApi: TabsApi): Promise<Page[]> {
+  for (const tabId of startingTabUrls.keys()) {
+    const tab = await findBrowserTab(tabsApi, tabId);
+    if (!tab || !isBlank(tab)) startingTabUrls.delete(tabId);
+  }
+  return Array.from(startingTabUrls.values(), (url) => ({ url }));
 }
 
 async function waitUntilLoaded(tabsApi: TabsApi, tabIds: number[]): Promise<void> {
@@ -45,16 +60,19 @@ async function waitUntilLoaded(tabsApi: TabsApi, tabIds: number[]): Promise<void
 }
 
 async function openMissingPages(tabsApi: TabsApi, pages: Page[]): Promise<RestoreResult> {
+  const startingPages = await listStartingPages(tabsApi);
   const { tabs: openTabs } = await listOpenTabs(tabsApi);
   const missingPages = selectNewPages(
     pages.filter(({ url }) => sanitizeWebUrl(url) !== null),
-    openTabs,
+    [...openTabs, ...startingPages],
   );
   for (let index = 0; index < missingPages.length; index += RESTORE_BATCH_SIZE) {
     const tabIds: number[] = [];
     for (const { url, isPinned } of missingPages.slice(index, index + RESTORE_BATCH_SIZE)) {
       const { id } = await tabsApi.create({ url, active: false, pinned: isPinned });
-      if (id !== undefined) tabIds.push(id);
+      if (id === undefined) continue;
+      tabIds.push(id);
+      startingTabUrls.set(id, url);
     }
     await waitUntilLoaded(tabsApi, tabIds);
   }

@@ -324,6 +324,20 @@ describe('restoring', () => {
     expect(browser.tabsApi.maxLoadingTabCount).toBe(RESTORE_BATCH_SIZE);
   });
 
+  test('T4: a restored tab that reports no URL yet is not opened again', async ({
+    browser,
+    account,
+  }) => {
+    const { id: itemId } = await pushTabSession(account.api, createUrls(1));
+    await browser.send('syncNow');
+    await browser.send('restoreTabSession', { itemId });
+    browser.tabsApi.tabs[0]!.url = 'about:blank';
+
+    await browser.send('restoreTabSession', { itemId });
+
+    expect(browser.tabsApi.tabs).toHaveLength(1);
+  });
+
   test('a similar open page does not stand for the saved one', async ({ browser, account }) => {
     const { id: itemId } = await pushTabSession(account.api, ['https://a.example/#/deal/1']);
     browser.tabsApi.open('https://a.example/#/deal/2');
