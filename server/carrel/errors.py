@@ -43,6 +43,11 @@ class NotFoundError(CarrelError):
     code = "not_found"
 
 
+class PayloadTooLargeError(CarrelError):
+    status_code = 413
+    code = "payload_too_large"
+
+
 class UnavailableError(CarrelError):
     """Another server failed, and a retry may succeed."""
 
@@ -89,7 +94,7 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
         status = HTTPStatus(error.status_code)
         # HTTPStatus names 413 differently across Python versions.
-        code = "payload_too_large" if status == 413 else status.name.lower()
+        code = PayloadTooLargeError.code if status == 413 else status.name.lower()
         return create_error_response(
             status_code=status, code=code, message=error.detail, headers=error.headers
         )

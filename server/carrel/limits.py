@@ -21,6 +21,8 @@ MAX_PUSH_MUTATION_COUNT = 200
 MAX_PUSH_BYTES = 10 * 1024 * 1024
 # The largest valid mutation, a chat of MAX_TURN_COUNT turns, has about 60,000.
 MAX_PUSH_JSON_TOKEN_COUNT = 500_000
+# The records in a push's results. Above MAX_PUSH_BYTES, so that a push of new items always fits.
+MAX_PUSH_RESULT_BYTES = 16 * 1024 * 1024
 MAX_RECORDING_SECONDS = 2 * 60 * 60
 MAX_RECORDING_BYTES = 250 * 1024 * 1024
 MAX_JSON_BODY_BYTES = 64 * 1024

@@ -61,7 +61,7 @@ def parse_mutation_id(raw_mutation: object) -> UUID | None:
         return None
 
 
-def get_item_id(mutation: Mutation) -> UUID | None:
+def get_item_id(mutation: ParsedMutation) -> UUID | None:
     if isinstance(mutation, Creation):
         return mutation.item.id
     return mutation.item_id if isinstance(mutation, schemas.ItemMutation) else None

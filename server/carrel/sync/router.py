@@ -16,8 +16,12 @@ from carrel.purge.audio import remove_pending_audio
 from carrel.sync.events import ChangeStreams
 from carrel.sync.listener import ChangeListener
 from carrel.sync.pull import render_pull_response
-from carrel.sync.push import apply_mutations, parse_mutation
-from carrel.sync.push_results import get_rejected_item_ids, render_push_response
+from carrel.sync.push import apply_mutations, get_item_id, parse_mutation
+from carrel.sync.push_results import (
+    get_rejected_item_ids,
+    render_push_response,
+    require_bounded_results,
+)
 from carrel.sync.push_route import MAX_CONCURRENT_LARGE_PUSHES, PushRoute
 from carrel.sync.schemas import PullResponse, PurgeItem, PushRequest, PushResponse
 
@@ -54,6 +58,10 @@ def push_mutations(
     scope = caller.auth_session.scope
     mutations = [parse_mutation(raw_mutation) for raw_mutation in body.mutations]
     user = lock_user(db_session, user_id=caller.user.id)
+    # Rendering checks this again, for the items that the batch creates or finds by another key.
+    require_bounded_results(
+        db_session, user=user, scope=scope, item_ids=[*map(get_item_id, mutations)]
+    )
     outcomes = apply_mutations(db_session, user=user, scope=scope, mutations=mutations)
     content = render_push_response(
         db_session, user=user, scope=scope, mutations=mutations, outcomes=outcomes

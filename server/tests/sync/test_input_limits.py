@@ -157,5 +157,14 @@ def test_push_without_a_valid_token_is_refused_before_its_body_is_parsed(anonymo
     assert anonymous_client.post("/sync/push", content="{", headers=headers).status_code == 401
 
 
+def test_push_whose_results_repeat_a_large_new_item_is_refused_and_stores_nothing(client):
+    capture = library.build_capture(turns=library.build_turns("." * 100_000))
+
+    response = post_push(client, *[capture] * 50, *[library.build_update(capture["item"])] * 150)
+
+    assert response.status_code == 413
+    assert library.pull_items(client) == []
+
+
 def test_push_of_more_than_10_megabytes_is_refused(client):
     assert post_push(client, "." * limits.MAX_PUSH_BYTES).status_code == 413
