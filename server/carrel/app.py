@@ -19,6 +19,7 @@ from carrel.limits import MAX_JSON_BODY_BYTES
 from carrel.media.router import router as media_router
 from carrel.middleware import RequestLogMiddleware
 from carrel.purge.router import router as purge_router
+from carrel.runtime import tune_interpreter
 from carrel.schemas import ErrorBody
 from carrel.search.router import router as search_router
 from carrel.services import Services
@@ -72,6 +73,7 @@ def create_api() -> FastAPI:
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
+    tune_interpreter()
     app = create_api()
     app.state.settings = settings
     app.state.services = services

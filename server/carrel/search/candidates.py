@@ -16,7 +16,7 @@ from carrel.search.question import Question
 
 MAX_ITEM_COUNT = 50
 # Long chats make fewer candidates, so that the second stage has a bounded amount of work.
-MAX_PASSAGE_COUNT = 4_000
+MAX_PASSAGE_COUNT = 2_000
 MIN_ITEM_COUNT = 8
 
 LEXEME_PATTERN = re.compile(r"'([^']+)':(\S+)A")
@@ -45,19 +45,19 @@ SELECT_RANKED_ITEMS = text(f"""
         UNION ALL
         SELECT item_id, passage_count, last_created_at, weight FROM period_items, period
     ),
-    ranked_items AS (
+    item_scores AS (
         SELECT item_id, sum(score) AS score, passage_count, last_created_at
         FROM scores
         GROUP BY item_id, passage_count, last_created_at
-        ORDER BY score DESC, last_created_at DESC, item_id
     )
     SELECT
         *,
         (SELECT item_count FROM library) AS item_count,
         (SELECT mean_passage_count FROM library) AS mean_passage_count,
         (SELECT weight FROM period) AS period_weight,
-        (SELECT json_object_agg(term_index, match_count) FROM term_counts) AS match_counts
-    FROM ranked_items
+        (SELECT array_agg(ARRAY[term_index, match_count]) FROM term_counts) AS match_counts
+    FROM item_scores
+    ORDER BY score DESC, last_created_at DESC, item_id
 """).columns(
     *map(column, ["item_id", "score", "passage_count", "last_created_at"]),
     *map(column, ["item_count", "mean_passage_count", "period_weight", "match_counts"]),
@@ -142,10 +142,9 @@ def find_candidates(
 ) -> Candidates | None:
     """Return the best items that match item_filter and any term or period of question."""
     lookups = [
-        Lookup(index, stem)
+        Lookup(index, " | ".join(f"@{stem}" for stem in term.stems))
         for index, term in enumerate(question.terms)
         if not term.is_framing
-        for stem in term.stems
     ]
     ranked = SELECT_RANKED_ITEMS.subquery()
     # OFFSET 0 prevents a join, so that item_filter is checked in rank order and only until LIMIT.
@@ -176,8 +175,6 @@ def find_candidates(
         items=items,
         library_item_count=statistics.item_count,
         library_passage_count=statistics.item_count * statistics.mean_passage_count,
-        match_counts={
-            int(index): count for index, count in (statistics.match_counts or {}).items()
-        },
+        match_counts=dict(statistics.match_counts or []),
         period_weight=statistics.period_weight,
     )

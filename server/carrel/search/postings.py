@@ -37,7 +37,7 @@ PROBES_SQL = f"""
     probes AS MATERIALIZED (
         SELECT
             term_index, frequency * weight AS frequency, tier = '{TITLE_TIER}' AS is_title,
-            CAST(:user_prefix || tier || pattern AS tsquery) AS key_query
+            CAST(replace(pattern, '@', :user_prefix || tier) AS tsquery) AS key_query
         FROM tiers, unnest(
             CAST(:term_indexes AS integer[]), CAST(:patterns AS text[]), CAST(:weights AS float[])
         ) AS lookup (term_index, pattern, weight)
@@ -97,8 +97,8 @@ class Lookup(NamedTuple):
     """One way in which an item can match the query term numbered term_index."""
 
     term_index: int
-    term: str
-    is_prefix: bool = False
+    # A tsquery in which @ precedes each term, and stands for the user prefix and the tier.
+    pattern: str
     weight: float = 1.0
 
 
@@ -112,7 +112,7 @@ def build_probe_parameters(user_id: UUID, lookups: Sequence[Lookup]) -> dict[str
         "user_id": user_id,
         "user_prefix": get_user_prefix(user_id),
         "term_indexes": [lookup.term_index for lookup in lookups],
-        "patterns": [f"{lookup.term}:*" if lookup.is_prefix else lookup.term for lookup in lookups],
+        "patterns": [lookup.pattern for lookup in lookups],
         "weights": [lookup.weight for lookup in lookups],
     }
 

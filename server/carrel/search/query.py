@@ -47,13 +47,15 @@ def build_lookups(words: list[QueryWord]) -> list[Lookup]:
     """Return lookups that find every item with a word; format_phrase gives the exact condition."""
     lookups = []
     for index, (token, is_prefix) in enumerate(words):
-        lookups.append(Lookup(index, token.stem))
-        if is_prefix:
-            lookups.append(Lookup(index, token.word, is_prefix=True, weight=INEXACT_MATCH_WEIGHT))
+        inexact_patterns = [f"@{token.word}:*"] if is_prefix else []
         if token.parts:
             longest_part = max(token.parts, key=len)
             is_open = is_prefix and longest_part == token.parts[-1]
-            lookups.append(Lookup(index, longest_part, is_open, INEXACT_MATCH_WEIGHT))
+            inexact_patterns.append(f"@{longest_part}:*" if is_open else f"@{longest_part}")
+        lookups.append(Lookup(index, f"@{token.stem}"))
+        if inexact_patterns:
+            pattern = f"({' | '.join(inexact_patterns)}) & !@{token.stem}"
+            lookups.append(Lookup(index, pattern, INEXACT_MATCH_WEIGHT))
     return lookups
 
 

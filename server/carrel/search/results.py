@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
+from carrel.search.passages import TITLE_POSITION
 from carrel.search.postings import TERM_SCORES_SQL, build_probe_parameters
 from carrel.search.query import (
     Phrase,
@@ -66,7 +67,7 @@ SELECT_RESULTS = text(f"""
             SELECT text, turn_id
             FROM passages
             WHERE passages.user_id = :user_id AND passages.item_id = page.item_id
-                AND position > 0 AND terms @@ snippet_query
+                AND position > {TITLE_POSITION} AND terms @@ snippet_query
             ORDER BY position
             LIMIT 1
         ) AS first_match

@@ -21,6 +21,8 @@ def search_items(
         suggestion = None
         if not results and request.offset == 0:
             suggestion = suggest_query(db_session, user_id=user.id, request=request)
+    # A rollback would make psycopg discard the connection's prepared statements.
+    db_session.commit()
     return SearchResponse(
         results=results[:PAGE_SIZE], has_more=len(results) > PAGE_SIZE, suggestion=suggestion
     )

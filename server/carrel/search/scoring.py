@@ -1,6 +1,6 @@
 """The second stage of retrieval: orders the passages of the candidate items."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Iterator
 from itertools import pairwise
 from math import exp, log
@@ -22,14 +22,15 @@ PASSAGES_PER_MATCHING_ITEM = 2
 # A passage inherits this share of a term from the passages 1, 2, 3 and 4 positions away, since a
 # reply rarely repeats the words of its question; and the first share from the title.
 CONTEXT_SHARES = (0.35, 0.18, 0.09, 0.04)
+WINDOW_SHARES = (*reversed(CONTEXT_SHARES), 1.0, *CONTEXT_SHARES)
 PROXIMITY_DISTANCE = 2
-PROXIMITY_SHARE = 0.5
+PROXIMITY_SHARE = 0.75
 PERIOD_SHARE = 0.5
 ITEM_SCORE_SHARE = 0.5
 
 USER_BOOST = 2.0
 FIRST_PERSON_BOOST = 1.4
-OPENING_BOOST = 1.2
+OPENING_BOOST = 1.3
 TIME_WORD_BOOST = 1.6
 PERIOD_BOOST = 1.5
 RECENCY_SHARE = 0.15
@@ -65,31 +66,28 @@ def compute_term_weights(question: Question, candidates: Candidates) -> list[flo
     return weights
 
 
-def compute_term_strengths(passages: list[CandidatePassage]) -> list[dict[int, float]]:
-    """Return each passage's saturated term frequencies, with those inherited from its context."""
-    strengths: list[dict[int, float]] = [{} for _ in passages]
+def spread_strengths(strengths: dict[int, float], *, passage_count: int) -> list[float]:
+    """Return one term's strength at each position: its own, or what it inherits if that is more."""
+    margin = len(CONTEXT_SHARES)
+    spread = [CONTEXT_SHARES[0] * strengths.get(TITLE_POSITION, 0)] * (passage_count + 2 * margin)
+    for position, strength in strengths.items():
+        for index, share in enumerate(WINDOW_SHARES, start=position):
+            if spread[index] < strength * share:
+                spread[index] = strength * share
+    return spread[margin:-margin]
+
+
+def score_terms(passages: list[CandidatePassage], weights: list[float]) -> list[float]:
+    """Return each passage's BM25 score, counting the terms that it inherits from its context."""
+    strengths: defaultdict[int, dict[int, float]] = defaultdict(dict)
     for position, passage in enumerate(passages):
         length_factor = 1 - BM25_B + BM25_B * passage.word_count / TYPICAL_WORD_COUNT
         for term_index, word_positions in passage.term_positions.items():
             frequency = len(word_positions) / length_factor
-            strength = frequency * (BM25_K1 + 1) / (frequency + BM25_K1)
-            for target, share in list_context(position, passage_count=len(passages)):
-                if strengths[target].get(term_index, 0) < strength * share:
-                    strengths[target][term_index] = strength * share
-    return strengths
-
-
-def list_context(position: int, *, passage_count: int) -> Iterator[tuple[int, float]]:
-    """Yield the positions that inherit terms from the passage at position, with their shares."""
-    yield position, 1.0
-    if position == TITLE_POSITION:
-        yield from ((target, CONTEXT_SHARES[0]) for target in range(passage_count))
-        return
-    for distance, share in enumerate(CONTEXT_SHARES, start=1):
-        if position - distance >= 0:
-            yield position - distance, share
-        if position + distance < passage_count:
-            yield position + distance, share
+            saturation = frequency * (BM25_K1 + 1) / (frequency + BM25_K1)
+            strengths[term_index][position] = weights[term_index] * saturation
+    columns = [spread_strengths(term, passage_count=len(passages)) for term in strengths.values()]
+    return [*map(sum, zip(*columns, strict=True))] if columns else [0.0] * len(passages)
 
 
 def score_proximity(term_positions: dict[int, list[int]], weights: list[float]) -> float:
@@ -123,9 +121,9 @@ def score_item_passages(
 ) -> Iterator[ScoredPassage]:
     asked_timestamp = question.asked_at.timestamp()
     ranges = [(start.timestamp(), end.timestamp()) for start, end in question.time_ranges]
-    strengths = compute_term_strengths(item.passages)
+    term_scores = score_terms(item.passages, weights)
     for position, passage in enumerate(item.passages):
-        score = sum([weights[index] * strength for index, strength in strengths[position].items()])
+        score = term_scores[position]
         if len(passage.term_positions) > 1:
             score += score_proximity(passage.term_positions, weights)
         time_boost = 1 + RECENCY_SHARE * exp(
@@ -142,25 +140,18 @@ def score_item_passages(
 def rank_passages(question: Question, candidates: Candidates) -> list[ScoredPassage]:
     """Return the best passage of each leading item, then the rest by value for their length."""
     weights = compute_term_weights(question, candidates)
-    passages_by_item = [
-        [
-            *score_item_passages(
-                item, question=question, weights=weights, period_weight=candidates.period_weight
-            )
-        ]
-        for item in candidates.items
-    ]
     get_score = attrgetter("score")
-    best_passages = [max(passages, key=get_score) for passages in passages_by_item if passages]
-    leading = sorted(best_passages, key=get_score, reverse=True)[:LEADING_ITEM_COUNT]
-    remaining = sorted(
-        (
-            passage
-            for passages in passages_by_item
-            for passage in passages
-            if passage not in leading
-        ),
-        key=lambda passage: passage.score / passage.word_count**LENGTH_EXPONENT,
-        reverse=True,
+    best_passages, remaining = [], []
+    for item in candidates.items:
+        scored = score_item_passages(
+            item, question=question, weights=weights, period_weight=candidates.period_weight
+        )
+        passages = sorted(scored, key=get_score, reverse=True)
+        best_passages += passages[:1]
+        remaining += passages[1:]
+    best_passages.sort(key=get_score, reverse=True)
+    remaining += best_passages[LEADING_ITEM_COUNT:]
+    remaining.sort(
+        key=lambda passage: passage.score / passage.word_count**LENGTH_EXPONENT, reverse=True
     )
-    return leading + remaining
+    return best_passages[:LEADING_ITEM_COUNT] + remaining

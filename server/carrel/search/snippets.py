@@ -1,7 +1,7 @@
 """Cuts a readable snippet from a passage, and finds the query's words in it."""
 
 import re
-from collections.abc import Iterator
+from os.path import commonprefix
 from typing import NamedTuple
 
 from carrel.search.query import Phrase, QueryWord, list_words
@@ -71,19 +71,29 @@ def count_matching_tokens(word: QueryWord, tokens: list[Token], index: int) -> i
     return len(parts) if has_parts(tokens[index : index + len(parts)]) else 0
 
 
-def find_matches(text: str, phrases: list[Phrase]) -> Iterator[Match]:
+def find_phrase_end(phrase: Phrase, tokens: list[Token], index: int) -> int | None:
+    """Return the index after the tokens that match phrase from index, or None."""
+    for word in phrase:
+        token_count = count_matching_tokens(word, tokens, index)
+        if token_count == 0:
+            return None
+        index += token_count
+    return index
+
+
+def find_matches(text: str, phrases: list[Phrase]) -> list[Match]:
     located = list(locate_tokens(text))
     tokens = [token for _, _, token in located]
-    for start_index in range(len(tokens)):
-        for phrase_index, phrase in enumerate(phrases):
-            end_index = start_index
-            for word in phrase:
-                token_count = count_matching_tokens(word, tokens, end_index)
-                if token_count == 0:
-                    break
-                end_index += token_count
-            else:
-                yield Match(located[start_index][0], located[end_index - 1][1], phrase_index)
+    joined_terms = [" ".join(token.terms) for token in tokens]
+    matches = []
+    for phrase_index, phrase in enumerate(phrases):
+        first = phrase[0].token
+        # A substring test rules out most tokens much faster than find_phrase_end does.
+        needle = commonprefix([first.word, first.stem, *first.parts[:1]])
+        for index in [index for index, terms in enumerate(joined_terms) if needle in terms]:
+            if end_index := find_phrase_end(phrase, tokens, index):
+                matches.append(Match(located[index][0], located[end_index - 1][1], phrase_index))
+    return sorted(matches)
 
 
 def choose_anchor(matches: list[Match]) -> Match:
@@ -127,8 +137,8 @@ def count_code_units(text: str) -> int:
 
 def find_best_matches(text: str, phrases: list[Phrase]) -> list[Match]:
     # A phrase that continues in the next passage is highlighted word by word.
-    return list(find_matches(text, phrases)) or list(
-        find_matches(text, [[word] for word in list_words(phrases)])
+    return find_matches(text, phrases) or find_matches(
+        text, [[word] for word in list_words(phrases)]
     )
 
 

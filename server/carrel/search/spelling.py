@@ -70,7 +70,7 @@ def correct_word(
     if not token.word.isalpha() or len(token.word) not in CORRECTABLE_LENGTHS:
         return None
     edits = list_edits(token.word)
-    lookups = [Lookup(index, edit) for index, edit in enumerate(edits)]
+    lookups = [Lookup(index, f"@{edit}") for index, edit in enumerate(edits)]
     known_terms = find_known_terms(db_session, user_id=user_id, request=request, lookups=lookups)
     if not known_terms:
         return None
@@ -93,7 +93,7 @@ def correct_word(
 def suggest_query(db_session: Session, *, user_id: UUID, request: SearchRequest) -> str | None:
     """Return request.query with its unknown words corrected, if that query has results."""
     located = list(locate_tokens(request.query))
-    lookups = [Lookup(index, token.stem) for index, (_, _, token) in enumerate(located)]
+    lookups = [Lookup(index, f"@{token.stem}") for index, (_, _, token) in enumerate(located)]
     known_terms = find_known_terms(db_session, user_id=user_id, request=request, lookups=lookups)
     unknown = [entry for index, entry in enumerate(located) if index not in known_terms]
     if len(unknown) > MAX_CORRECTION_COUNT:

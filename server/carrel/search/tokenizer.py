@@ -68,6 +68,8 @@ class Token(NamedTuple):
 
 def fold_word(word: str) -> str:
     """Remove case, accents, compatibility forms and punctuation from word."""
+    if word.isascii() and word.isalnum():
+        return word.lower()[:MAX_TERM_LENGTH]
     folded = unicodedata.normalize("NFKD", unicodedata.normalize("NFKD", word).casefold())
     folded = IGNORED_CHARACTERS.sub("", folded).translate(UNDECOMPOSABLE_LETTERS)
     return unicodedata.normalize("NFC", folded)[:MAX_TERM_LENGTH]
