@@ -1,7 +1,6 @@
 """Cuts a readable snippet from a passage, and finds the query's words in it."""
 
 import re
-from os.path import commonprefix
 from typing import NamedTuple
 
 from carrel.search.query import Phrase, QueryWord, list_words
@@ -88,10 +87,10 @@ def find_matches(text: str, phrases: list[Phrase]) -> list[Match]:
     matches = []
     for phrase_index, phrase in enumerate(phrases):
         first = phrase[0].token
-        # A substring test rules out most tokens much faster than find_phrase_end does.
-        needle = commonprefix([first.word, first.stem, *first.parts[:1]])
-        for index in [index for index, terms in enumerate(joined_terms) if needle in terms]:
-            if end_index := find_phrase_end(phrase, tokens, index):
+        for index, terms in enumerate(joined_terms):
+            # The substring tests rule out most tokens much faster than find_phrase_end does.
+            is_possible = first.stem in terms or first.word in terms or first.parts
+            if is_possible and (end_index := find_phrase_end(phrase, tokens, index)):
                 matches.append(Match(located[index][0], located[end_index - 1][1], phrase_index))
     return sorted(matches)
 
