@@ -6,28 +6,30 @@ import { MAX_URL_LENGTH } from './limits';
 import { formatDisplayUrl, getDisplayHost, isSamePage, normalizeUrl, sanitizeWebUrl } from './url';
 
 const SAME_PAGES = [
-  ['https://Example.com/Docs/', 'https://example.com/Docs'],
-  ['https://example.com/a?utm_source=x&id=1', 'https://example.com/a?id=1'],
-  ['https://example.com/a/?UTM_Medium=x', 'https://example.com/a'],
-  ['https://example.com/a/?id=1', 'https://example.com/a?id=1'],
-  ['https://example.com/a#section-2', 'https://example.com/a'],
-  ['https://example.com/a#:~:text=quote', 'https://example.com/a'],
-  ['https://example.com:443/', 'https://example.com'],
-  ['https://user:secret@example.com/a', 'https://example.com/a'],
-  ['https://BÜCHER.example/', 'https://xn--bcher-kva.example'],
+  ['https://BIRDS.example/Heron', 'https://birds.example/Heron'],
+  ['https://birds.example/heron//', 'https://birds.example/heron'],
+  ['https://birds.example/list/?page=3', 'https://birds.example/list?page=3'],
+  ['https://birds.example/list?page=3&utm_campaign=spring', 'https://birds.example/list?page=3'],
+  ['https://birds.example/list?Utm_Term=waders', 'https://birds.example/list'],
+  ['https://birds.example/heron#nesting', 'https://birds.example/heron'],
+  ['https://birds.example/heron#:~:text=marsh', 'https://birds.example/heron'],
+  ['http://birds.example:80/heron', 'http://birds.example/heron'],
+  ['https://user:secret@birds.example/heron', 'https://birds.example/heron'],
+  ['https://VÖGEL.example/', 'https://xn--vgel-5qa.example'],
 ];
 
 const SIMILAR_PAGES = [
-  ['https://s.example.com/aB3x', 'https://s.example.com/Ab3X'],
-  ['https://example.com/watch?v=aB', 'https://example.com/watch?v=Ab'],
-  ['https://app.example.com/#/deal/1', 'https://app.example.com/#/deal/2'],
-  ['https://mail.example.com/u/0/#inbox/A1', 'https://mail.example.com/u/0/#inbox/B2'],
-  ['https://example.com/sheet#gid=1', 'https://example.com/sheet#gid=2'],
+  ['https://short.example/kQ7m', 'https://short.example/Kq7M'],
+  ['https://photos.example/album?key=zR', 'https://photos.example/album?key=Zr'],
+  ['https://tracker.example/#/tickets/41', 'https://tracker.example/#/tickets/42'],
+  ['https://wiki.example/#drafts/egret', 'https://wiki.example/#drafts/heron'],
+  ['https://slides.example/deck#slide=4', 'https://slides.example/deck#slide=9'],
 ];
 
 const DIFFERENT_PAGES = [
-  ['https://example.com/a?id=1', 'https://example.com/a?id=2'],
-  ['https://example.com/a?autumn=1', 'https://example.com/a'],
+  ['https://birds.example/list?page=3', 'https://birds.example/list?page=4'],
+  ['https://birds.example/list?utmost=yes', 'https://birds.example/list'],
+  ['https://birds.example:8443/list', 'https://birds.example/list'],
 ];
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };

@@ -4,7 +4,7 @@ import punycode from 'punycode/punycode.js';
 import { MAX_URL_LENGTH } from './limits';
 
 const TRACKING_PARAMETER = /^utm_/i;
-/** Matches a fragment that holds application state (`#/deal/1`, `#gid=1`), unlike an anchor. */
+/** Matches a fragment that holds application state (`#/tickets/41`, `#slide=4`), unlike an anchor. */
 const ROUTE_FRAGMENT = /[/=!?&]/;
 const TEXT_FRAGMENT_DIRECTIVE = /:~:.*/;
 

@@ -45,7 +45,7 @@ export class LimitError extends Error {
   }
 }
 
-/** A value that is unusable at any size.  */
+/** A value that is unusable at any size. */
 export class InputError extends Error {
   constructor(
     readonly code: 'invalid_url' | 'empty_context_name' | 'duplicate_context_name',
