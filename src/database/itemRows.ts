@@ -35,7 +35,8 @@ function getTextParts(item: Item): (string | null)[] {
     case 'bookmark':
       return [item.description, item.url];
     case 'session':
-      return [item.note, ...item.tabs.flatMap((tab) => [tab.title, tab.url])];
+      // A snippet is one line of this text, so each tab has its own.
+      return [item.note, ...item.tabs.map(({ title, url }) => (title ? `${title} · ${url}` : url))];
     case 'voice':
       return [item.transcript, item.summary];
     case 'chat':

@@ -1,5 +1,6 @@
 const CODE_FENCE = /^[ \t]*(?:```|~~~).*$/gm;
 const RULE_OR_TABLE_DIVIDER = /^[ \t|:]*---[-|: \t]*$/gm;
+const TABLE_ROW = /^[ \t]*\|(.*)\|[ \t]*$/gm;
 const LINE_MARKER = /^[ \t]*(?:#{1,6}|>|[-*+])[ \t]+/gm;
 const LINK = /!?\[([^[\]\n]*)\]\([^()\s]*\)/g;
 const BOLD_OR_CODE = /\*\*(?=\S)([^*\n]+)\*\*|`([^`\n]+)`/g;
@@ -12,6 +13,7 @@ export function removeMarkdown(markdown: string): string {
   return markdown
     .replace(CODE_FENCE, '')
     .replace(RULE_OR_TABLE_DIVIDER, '')
+    .replace(TABLE_ROW, (_row, cells: string) => cells.trim().replaceAll('|', '·'))
     .replace(LINE_MARKER, '')
     .replace(LINK, '$1')
     .replace(BOLD_OR_CODE, '$1$2');

@@ -15,7 +15,9 @@ function getHighlightedText({ snippet, highlights }: SearchResult) {
 }
 
 test.for([
-  ['quarterly forecast', 'foreca', ['foreca']],
+  ['quarterly forecast', 'foreca', ['forecast']],
+  ['quarterly forecast', 'recas', ['recas']],
+  ['Поезд в Казань', 'каз', ['Казань']],
   ['Order AB77120 shipped', '77120', ['77120']],
   ['Meeting in Malmö', 'malmo', ['Malmö']],
   ['resume draft', 'résumé', ['resume']],
@@ -89,11 +91,21 @@ test('a turn that a recapture added is found', async ({ client }) => {
   expect(await search(client, 'heron')).toHaveLength(1);
 });
 
-test('a session is found by the title of a tab', async ({ client }) => {
-  const links = [{ url: 'https://example.com', title: 'Heron habitats' }];
-  await client.createTabSession({ title: 'Reading', links });
+test.for([
+  ['habitat', 'Heron habitats · birds.example/wetlands'],
+  ['wetlands', 'Heron habitats · birds.example/wetlands'],
+  ['ferry', 'ferry.example/timetable'],
+  ['weekend', 'For the weekend'],
+  ['https://ferry.example', 'https://ferry.example/timetable'],
+] as const)('the session snippet for %s is "%s"', async ([query, snippet], { client }) => {
+  const links = [
+    { url: 'https://maps.example/coast', title: 'Coast map' },
+    { url: 'https://www.birds.example/wetlands', title: 'Heron habitats' },
+    { url: 'https://ferry.example/timetable' },
+  ];
+  await client.createTabSession({ title: 'Trip', note: 'For the weekend', links });
 
-  expect(await search(client, 'habitat')).toMatchObject([{ type: 'session' }]);
+  expect(await search(client, query)).toMatchObject([{ snippet }]);
 });
 
 test('a match deep in a long text is inside a short snippet', async ({ client }) => {

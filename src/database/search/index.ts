@@ -4,7 +4,7 @@ import { RESOLVED_CONTEXT_ID } from '../contexts';
 import { JSON_LIST } from '../database';
 import { removeMarkdown } from '../markdownText';
 import { getTurnPage } from '../turns';
-import { createSnippet, type Snippet } from './snippets';
+import { countTerms, createLineSnippet, createSnippet, type Snippet } from './snippets';
 import { foldText, formatLikePatterns, formatMatchQuery, isIndexable, parseTerms } from './terms';
 
 export const SEARCH_PAGE_SIZE = 20;
@@ -115,8 +115,7 @@ async function findTurnSnippet(
   while (!isFinished) {
     const { turns, hasMore } = await getTurnPage(sql, itemId, position);
     for (const { id, markdown } of turns) {
-      const foldedText = foldText(markdown);
-      const termCount = foldedTerms.filter((term) => foldedText.includes(term)).length;
+      const termCount = countTerms(markdown, foldedTerms);
       if (termCount > best.termCount) best = { termCount, turnId: id, markdown };
       if (termCount === foldedTerms.length) break;
     }
@@ -130,16 +129,24 @@ async function findTurnSnippet(
   return snippet && { ...snippet, turnId: best.turnId };
 }
 
+async function findBodySnippet(
+  sql: SqlExecutor,
+  { id, type, search_text: searchText }: MatchRow,
+  foldedTerms: string[],
+): Promise<Snippet | null> {
+  if (type === 'chat') return findTurnSnippet(sql, id, foldedTerms);
+  if (type === 'session') return createLineSnippet(searchText, foldedTerms);
+  return createSnippet(searchText, foldedTerms);
+}
+
 async function createResult(
   sql: SqlExecutor,
-  { id, type, title, search_text: searchText }: MatchRow,
+  row: MatchRow,
   foldedTerms: string[],
 ): Promise<SearchResult> {
-  const bodySnippet =
-    type === 'chat'
-      ? await findTurnSnippet(sql, id, foldedTerms)
-      : createSnippet(searchText, foldedTerms);
-  const snippet = bodySnippet ?? createSnippet(title, foldedTerms);
+  const { id, type, title } = row;
+  const snippet =
+    (await findBodySnippet(sql, row, foldedTerms)) ?? createSnippet(title, foldedTerms);
   return { itemId: id, type, title, turnId: null, snippet: title, highlights: [], ...snippet };
 }
 

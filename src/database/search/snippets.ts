@@ -7,6 +7,16 @@ export type Snippet = Pick<SearchResult, 'snippet' | 'highlights'>;
 
 const LEADING_LENGTH = 40;
 const SNIPPET_LENGTH = 160;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+/** Only letters that have a case: Chinese, Japanese and Thai put no spaces between words. */
+const WORD_REMAINDER = /^[\p{Ll}\p{Lu}\p{M}\p{N}]+/u;
+const URL_PREFIX = /https?:\/\/(?:www\.)?/g;
+
+/** Extends range to the end of its word, if it starts that word. */
+function extendPrefix(text: string, [start, end]: Range): Range {
+  if (LETTER_OR_DIGIT.test(text.charAt(start - 1))) return [start, end];
+  return [start, end + (WORD_REMAINDER.exec(text.slice(end))?.[0].length ?? 0)];
+}
 
 function findRanges(text: string, foldedTerms: string[]): Range[] {
   const foldedText = foldText(text);
@@ -14,7 +24,7 @@ function findRanges(text: string, foldedTerms: string[]): Range[] {
   for (const term of foldedTerms) {
     let start = foldedText.indexOf(term);
     while (start !== -1) {
-      ranges.push([start, start + term.length]);
+      ranges.push(extendPrefix(text, [start, start + term.length]));
       start = foldedText.indexOf(term, start + term.length);
     }
   }
@@ -50,4 +60,24 @@ export function createSnippet(text: string, foldedTerms: string[]): Snippet | nu
   const excerpt = text.slice(start, end).replace(/\s+/g, ' ').trim();
   const snippet = `${start > 0 ? '…' : ''}${excerpt}${end < text.length ? '…' : ''}`;
   return { snippet, highlights: findRanges(snippet, foldedTerms) };
+}
+
+export function countTerms(text: string, foldedTerms: string[]): number {
+  const foldedText = foldText(text);
+  return foldedTerms.filter((term) => foldedText.includes(term)).length;
+}
+
+/** Like createSnippet, for the first of the lines that hold the most terms. */
+export function createLineSnippet(text: string, foldedTerms: string[]): Snippet | null {
+  let best = { line: '', termCount: 0 };
+  for (const line of text.split('\n')) {
+    const termCount = countTerms(line, foldedTerms);
+    if (termCount > best.termCount) best = { line, termCount };
+    if (termCount === foldedTerms.length) break;
+  }
+  // The match can be in a URL's prefix, as when the query is a pasted URL.
+  return (
+    createSnippet(best.line.replace(URL_PREFIX, ''), foldedTerms) ??
+    createSnippet(best.line, foldedTerms)
+  );
 }
