@@ -4,17 +4,18 @@
  */
 import type { Account, Context, Item, Mutation, Tab } from '../api/types';
 
-type TabInput = Extract<Mutation, { kind: 'addTabs' }>['tabs'][number];
+type AddTabs = Extract<Mutation, { kind: 'addTabs' }>;
 
-function appendTabs(tabs: Tab[], addedTabs: TabInput[]): Tab[] {
-  const tabsByUrl = new Map(tabs.map((tab) => [tab.url, tab]));
-  let position = tabs.at(-1)?.position ?? -1;
-  for (const tab of addedTabs) {
+function mergeTabs(storedTabs: Tab[], { tabs, keepsPositions }: AddTabs): Tab[] {
+  const tabsByUrl = new Map(storedTabs.map((tab) => [tab.url, tab]));
+  let nextPosition = (storedTabs.at(-1)?.position ?? -1) + 1;
+  for (const tab of tabs) {
     if (tabsByUrl.has(tab.url)) continue;
-    position += 1;
+    const position = keepsPositions ? Math.min(tab.position, nextPosition) : nextPosition;
     tabsByUrl.set(tab.url, { ...tab, position, faviconDataUrl: tab.faviconDataUrl ?? null });
+    nextPosition += 1;
   }
-  return [...tabsByUrl.values()];
+  return [...tabsByUrl.values()].sort((first, second) => first.position - second.position);
 }
 
 function applyItemMutation(item: Item, mutation: Mutation): Item {
@@ -29,7 +30,7 @@ function applyItemMutation(item: Item, mutation: Mutation): Item {
       return { ...item, updatedAt, deletedAt: null };
     case 'addTabs':
       if (item.type !== 'session') return item;
-      return { ...item, updatedAt, tabs: appendTabs(item.tabs, mutation.tabs) };
+      return { ...item, updatedAt, tabs: mergeTabs(item.tabs, mutation) };
     case 'removeTab':
       if (item.type !== 'session') return item;
       return { ...item, updatedAt, tabs: item.tabs.filter((tab) => tab.url !== mutation.url) };

@@ -51,13 +51,16 @@ function planCorrectedCreate(entries: LoadedEntry[], mutation: Mutation): Outbox
 /** The server never stored an invalid update, so the next edit of its field starts at its base. */
 function planCorrectedUpdate(entries: LoadedEntry[], mutation: Mutation): OutboxEdit | null {
   if (!isUpdate(mutation)) return null;
-  for (const entry of entries) {
+  const removedEntries: LoadedEntry[] = [];
+  let combined = mutation;
+  for (const entry of [...entries].reverse()) {
     const earlier = entry.mutation;
     if (entry.state === 'invalid' && isUpdate(earlier) && hasCommonField(earlier, mutation)) {
-      return { removedEntries: [entry], mutations: [combineUpdates(earlier, mutation)] };
+      removedEntries.push(entry);
+      combined = combineUpdates(earlier, combined);
     }
   }
-  return null;
+  return removedEntries.length > 0 ? { removedEntries, mutations: [combined] } : null;
 }
 
 /** Removing a tab makes room, so the tabs that the server refused are sent again after it. */

@@ -1,6 +1,12 @@
 import { expect } from 'vitest';
 
-import { MAX_NOTE_BODY_LENGTH, MAX_TAB_COUNT, MAX_URL_LENGTH } from '../../common/limits';
+import type { TabSession } from '../../common/api/types';
+import {
+  MAX_NOTE_BODY_LENGTH,
+  MAX_TAB_COUNT,
+  MAX_TITLE_LENGTH,
+  MAX_URL_LENGTH,
+} from '../../common/limits';
 import { migrateDatabase } from '../../src/database/migrations';
 import { loadEntries } from '../../src/database/outbox';
 import { createMemoryDatabaseFiles } from '../support/nodeDatabase';
@@ -94,6 +100,18 @@ test.for([
   },
 );
 
+test('one edit corrects two fields that were past their limits', async ({ client }) => {
+  const noteId = await storeSyncedNote(client);
+  await client.updateItem(noteId, { title: 'x'.repeat(MAX_TITLE_LENGTH + 1) });
+  await client.updateItem(noteId, { body: 'x'.repeat(MAX_NOTE_BODY_LENGTH + 1) });
+
+  await client.updateItem(noteId, { title: 'Short', body: 'b' });
+
+  expect(await loadMutations(client, noteId)).toMatchObject([
+    { baseValues: { title: 'Title', body: 'a' }, changes: { title: 'Short', body: 'b' } },
+  ]);
+});
+
 test('limits count code points', async ({ client }) => {
   const noteId = await client.createNote({ title: '📚'.repeat(200), body: '' });
 
@@ -105,6 +123,17 @@ test.for([
   ['url_too_long', `https://example.com/${'x'.repeat(MAX_URL_LENGTH)}`],
 ] as const)('a bookmark is refused with %s', async ([code, url], { client }) => {
   await expect(client.createBookmark({ title: '', url })).rejects.toMatchObject({ code });
+});
+
+test('a restored tab returns to its position', async ({ client }) => {
+  const links = ['a', 'b', 'c'].map((path) => ({ url: `https://example.com/${path}` }));
+  const sessionId = await client.createTabSession({ title: '', links });
+  const { tabs } = (await client.getItem(sessionId)) as TabSession;
+  await client.removeTab(sessionId, tabs[1]!.url);
+
+  await client.restoreTab(sessionId, tabs[1]!);
+
+  expect(await client.getItem(sessionId)).toMatchObject({ tabs });
 });
 
 test('adding a tab to a full session names the limit', async ({ client }) => {

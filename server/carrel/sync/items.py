@@ -18,7 +18,7 @@ from carrel.sync.item_writes import (
 from carrel.sync.models import MutationStatus
 from carrel.sync.outcomes import Outcome
 from carrel.sync.schemas import CreateItem, DeleteItem, PurgeItem, RestoreItem
-from carrel.sync.tabs import append_new_tabs
+from carrel.sync.tabs import merge_tabs
 
 SERVER_OWNED_FIELDS = {"audio_key", "summary", "upload_state"}
 
@@ -37,7 +37,7 @@ def build_item(
         case schemas.BookmarkRecord():
             return Bookmark(**values)
         case schemas.TabSessionRecord():
-            return TabSession(**values, tabs=append_new_tabs([], record.tabs))
+            return TabSession(**values, tabs=merge_tabs([], record.tabs))
         case schemas.VoiceNoteRecord():
             return VoiceNote(**values, upload_state=UploadState.PENDING)
 

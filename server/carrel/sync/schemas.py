@@ -92,6 +92,10 @@ class PurgeItem(ItemMutation):
 class AddTabs(ItemMutation):
     kind: Literal["addTabs"]
     tabs: list[library.Tab] = Field(max_length=limits.MAX_TAB_COUNT)
+    keeps_positions: bool | None = Field(
+        default=None,
+        description="True to undo removeTab: each tab is inserted at its position, not appended",
+    )
 
 
 class RemoveTab(ItemMutation):

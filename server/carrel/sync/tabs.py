@@ -26,18 +26,22 @@ from carrel.sync.schemas import AddTabs, BackUpTabs, RemoveTab
 REPLACEMENT_SESSION_TITLE = "Saved tabs"
 
 
-def append_new_tabs(stored_tabs: Sequence[StoredTab], tabs: Sequence[Tab]) -> list[StoredTab]:
+def merge_tabs(
+    stored_tabs: Sequence[StoredTab], tabs: Sequence[Tab], *, keeps_positions: bool = False
+) -> list[StoredTab]:
+    """Add the tabs whose URL is new: after stored_tabs, unless keeps_positions."""
     tabs_by_url = {tab["url"]: tab for tab in stored_tabs}
-    position = stored_tabs[-1]["position"] + 1 if stored_tabs else 0
+    next_position = stored_tabs[-1]["position"] + 1 if stored_tabs else 0
     for tab in sorted(tabs, key=lambda tab: tab.position):
         if tab.url not in tabs_by_url:
+            position = min(tab.position, next_position) if keeps_positions else next_position
             tabs_by_url[tab.url] = cast(
                 StoredTab, tab.model_dump(mode="json") | {"position": position}
             )
-            position += 1
+            next_position += 1
     if len(tabs_by_url) > MAX_TAB_COUNT:
         raise InvalidMutationError(f"tab_count={len(tabs_by_url)} exceeds limit={MAX_TAB_COUNT}")
-    return list(tabs_by_url.values())
+    return sorted(tabs_by_url.values(), key=lambda tab: tab["position"])
 
 
 def add_tabs(db_session: Session, *, user: User, mutation: AddTabs) -> Outcome:
@@ -49,7 +53,9 @@ def add_tabs(db_session: Session, *, user: User, mutation: AddTabs) -> Outcome:
     elif stored.deleted_at is not None:
         replacement = TabSession(title=stored.title, context_id=stored.context_id)
     else:
-        tabs = append_new_tabs(stored.tabs, mutation.tabs)
+        tabs = merge_tabs(
+            stored.tabs, mutation.tabs, keeps_positions=bool(mutation.keeps_positions)
+        )
         return set_tabs(db_session, user, stored, tabs=tabs, edited_at=mutation.updated_at)
     outcome = insert_tab_session(db_session, user, replacement, mutation=mutation)
     # The result carries the session that the mutation named. The new one arrives by pull.
@@ -80,7 +86,7 @@ def back_up_tabs(db_session: Session, *, user: User, mutation: BackUpTabs) -> Ou
     if backup is None:
         backup = TabSession(title=f"Weekly backup {mutation.week_key}", week_key=mutation.week_key)
         return insert_tab_session(db_session, user, backup, mutation=mutation)
-    tabs = append_new_tabs(backup.tabs, mutation.tabs)
+    tabs = merge_tabs(backup.tabs, mutation.tabs)
     return set_tabs(db_session, user, backup, tabs=tabs, edited_at=mutation.updated_at)
 
 
@@ -109,7 +115,7 @@ def insert_tab_session(
     tab_session.id = uuid4()
     tab_session.note = ""
     tab_session.source = TabSessionSource.EXTENSION
-    tab_session.tabs = append_new_tabs([], mutation.tabs)
+    tab_session.tabs = merge_tabs([], mutation.tabs)
     tab_session.created_at = tab_session.updated_at = mutation.updated_at
     insert_item(db_session, user=user, item=tab_session)
     return Outcome(MutationStatus.APPLIED, tab_session.id)

@@ -35,6 +35,18 @@ def test_only_new_urls_are_appended(client):
     assert [(tab["position"], tab["url"]) for tab in tabs] == [(0, URL_A), (1, URL_B), (2, URL_C)]
 
 
+def test_removed_tab_returns_to_its_position(client):
+    tab_session = library.create_tab_session(client, tabs=build_tabs(URL_A, URL_B, URL_C))
+    item_id, removed_tab = tab_session["id"], tab_session["tabs"][1]
+    push(client, build_mutation("removeTab", item_id=item_id, url=URL_B))
+
+    result = push(
+        client, build_mutation("addTabs", item_id=item_id, tabs=[removed_tab], keeps_positions=True)
+    )
+
+    assert result["record"]["tabs"] == tab_session["tabs"]
+
+
 def test_tabs_that_share_only_a_normalized_url_are_both_kept(client):
     tab_session = library.create_tab_session(client, tabs=build_tabs("https://example.com/aB"))
 

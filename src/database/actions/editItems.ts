@@ -1,4 +1,4 @@
-import type { Schemas } from '../../../common/api/types';
+import type { Schemas, Tab } from '../../../common/api/types';
 import type { Link } from '../../../common/sync/tabs';
 import { requireWebUrl, requireWithinLimits } from '../../../common/sync/validation';
 import { normalizeUrl } from '../../../common/url';
@@ -71,4 +71,9 @@ export async function addTabs(writer: Writer, itemId: string, links: Link[]): Pr
 
 export function removeTab(writer: Writer, itemId: string, url: string): Promise<void> {
   return mutateItem(writer, { kind: 'removeTab', itemId, url });
+}
+
+/** Undoes removeTab. */
+export function restoreTab(writer: Writer, itemId: string, tab: Tab): Promise<void> {
+  return mutateItem(writer, { kind: 'addTabs', itemId, tabs: [tab], keepsPositions: true });
 }

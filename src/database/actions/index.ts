@@ -3,7 +3,7 @@ import { acceptAccount, grantAiConsent, updateAccount, type ActionDependencies }
 import { resolveConflict } from './conflicts';
 import { createContext, deleteContext, updateContext } from './contexts';
 import { createBookmark, createNote, createTabSession, createVoiceNote } from './createItems';
-import { addTabs, moveItems, removeTab, updateItem } from './editItems';
+import { addTabs, moveItems, removeTab, restoreTab, updateItem } from './editItems';
 import { deleteItems, emptyTrash, purgeExpiredItems, purgeItems, restoreItems } from './trash';
 import type { Writer } from './writer';
 
@@ -16,6 +16,7 @@ const WRITES = {
   moveItems,
   addTabs,
   removeTab,
+  restoreTab,
   deleteItems,
   restoreItems,
   purgeItems,
