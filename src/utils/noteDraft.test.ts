@@ -51,6 +51,14 @@ test('a change from another device replaces saved text', () => {
   expect(draft.getState().text.body).toBe('remote');
 });
 
+test('an empty draft shows the note that a closing editor created', () => {
+  const draft = new NoteDraft(null, vi.fn());
+
+  draft.load(STORED_TEXT);
+
+  expect(draft.getState()).toEqual({ text: STORED_TEXT, status: 'saved' });
+});
+
 test('a change from another device does not become the base of unsaved text', async () => {
   const saveText = vi.fn();
   const draft = new NoteDraft(STORED_TEXT, saveText);

@@ -57,7 +57,7 @@ export class NoteDraft {
 
   /** Shows text that changed elsewhere, unless the user has unsaved edits. */
   load(storedText: NoteText): void {
-    if (this.state.status !== 'saved' || isSameText(storedText, this.baseText)) return;
+    if (this.hasUnsavedEdits() || isSameText(storedText, this.baseText)) return;
     this.baseText = storedText;
     this.setState({ text: storedText, status: 'saved' });
   }
@@ -68,9 +68,13 @@ export class NoteDraft {
     return this.lastSave;
   }
 
+  private hasUnsavedEdits(): boolean {
+    return this.state.status === 'edited' || this.state.status === 'failed';
+  }
+
   private async saveEdits(): Promise<void> {
-    const { text, status } = this.state;
-    if (status === 'new' || status === 'saved') return;
+    if (!this.hasUnsavedEdits()) return;
+    const { text } = this.state;
     if (!this.baseText && `${text.title}${text.body}`.trim() === '') {
       this.setState({ text, status: 'new' });
       return;
