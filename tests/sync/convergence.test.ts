@@ -3,11 +3,19 @@ import fc from 'fast-check';
 import { describe, expect } from 'vitest';
 
 import { FREE_ITEM_LIMIT } from '../../common/limits';
+import openApi from '../../server/openapi.json';
 import { buildNote } from '../support/records';
 import type { TestAccount } from '../support/testAccount';
 import { HOUR_MS, type TestClient } from '../support/testClient';
 import { syncInOrder, test } from './fixtures';
-import { ACTION_WEIGHTS, FILLER_TITLE, Simulation, type Step } from './simulation';
+import {
+  ACTION_WEIGHTS,
+  EVERY_KIND_ACTIONS,
+  FILLER_TITLE,
+  SHARED_ITEM_ACTIONS,
+  Simulation,
+  type Step,
+} from './simulation';
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 5);
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
@@ -44,12 +52,11 @@ async function runSimulation(account: TestAccount, seed: number, clientCount: nu
       account.createClient({ clockOffsetMs: CLOCK_OFFSETS_MS[(seed + index) % 3] }),
     ),
   );
-  const simulation = new Simulation(account, clients);
-  const start = { clientIndex: 0, target: 0, variant: 0 };
-  await simulation.runStep({ ...start, action: 'createNote' });
-  await simulation.runStep({ ...start, action: 'createSession' });
+  const simulation = new Simulation(clients);
+  await simulation.runActions(SHARED_ITEM_ACTIONS);
   await syncInOrder(...clients);
 
+  await simulation.runActions(EVERY_KIND_ACTIONS);
   for (const step of generateSteps(seed, clientCount)) await simulation.runStep(step);
   await account.upgrade();
   await syncInOrder(...clients, ...clients.slice(0, -1));
@@ -64,6 +71,19 @@ async function readState(client: TestClient) {
     account: await client.getAccount(),
   };
 }
+
+test('every simulation queues every mutation kind of the API', async ({ clientA }) => {
+  const { mapping } =
+    openApi.components.schemas.PushRequest.properties.mutations.items.discriminator;
+  const simulation = new Simulation([clientA]);
+  await simulation.runActions(SHARED_ITEM_ACTIONS);
+  await syncInOrder(clientA);
+
+  await simulation.runActions(EVERY_KIND_ACTIONS);
+
+  const queuedKinds = (await clientA.listEntries()).map((entry) => entry.kind);
+  expect(new Set(queuedKinds)).toEqual(new Set(Object.keys(mapping)));
+});
 
 describe.each(SEEDS)('seed %i', (seed) => {
   test('three clients converge on the server, with every word and tab', async ({ account }) => {

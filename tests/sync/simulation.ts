@@ -6,8 +6,8 @@ import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 import type { Item, ItemType } from '../../common/api/types';
 import { createTabs } from '../../common/sync/tabs';
 import { InputError } from '../../common/sync/validation';
+import { queueMutation, type MutationContent } from '../../src/database/actions/writer';
 import { buildChat, buildTurns } from '../support/records';
-import type { TestAccount } from '../support/testAccount';
 import {
   DAY_MS,
   dropRequest,
@@ -26,6 +26,7 @@ export const ACTION_WEIGHTS = {
   createSession: 2,
   addTab: 4,
   removeTab: 1,
+  removeAndRestoreTab: 1,
   createBookmark: 1,
   createVoiceNote: 1,
   rename: 1,
@@ -53,6 +54,31 @@ export interface Step {
   variant: number;
 }
 
+/** Creates the items that all clients start with. */
+export const SHARED_ITEM_ACTIONS: Step['action'][] = [
+  'createBookmark',
+  'createNote',
+  'createSession',
+];
+
+/** After SHARED_ITEM_ACTIONS, queues every mutation kind, which random steps alone may not. */
+export const EVERY_KIND_ACTIONS: Step['action'][] = [
+  'delete',
+  'restore',
+  'delete',
+  'purge',
+  'editNote',
+  'addTab',
+  'removeTab',
+  'createContext',
+  'updateContext',
+  'deleteContext',
+  'createVoiceNote',
+  'updateAccount',
+  'captureChat',
+  'backUpTabs',
+];
+
 const CONTEXT_NAMES = ['Work', 'work ', 'Study', 'Home'];
 
 function selectElement<Element>(elements: Element[], index: number): Element | undefined {
@@ -62,6 +88,14 @@ function selectElement<Element>(elements: Element[], index: number): Element | u
 /** Sorts by content, because the server draws random ids and a seed must repeat its run. */
 function getSortKey(item: Item): string {
   return `${item.title} ${item.type === 'note' ? item.body : ''}`;
+}
+
+/** The app has no action for these kinds. In its outbox, they meet the same faults as the others. */
+function queueExtensionMutation({ library, environment }: TestClient, content: MutationContent) {
+  const now = new Date(Date.now() + environment.clockOffsetMs).toISOString();
+  return library.database.write((transaction) =>
+    queueMutation({ transaction, now, createId: randomUUID }, content),
+  );
 }
 
 export class Simulation {
@@ -74,16 +108,19 @@ export class Simulation {
   private readonly chat = buildChat();
   private stepCount = 0;
 
-  constructor(
-    private readonly account: TestAccount,
-    private readonly clients: TestClient[],
-  ) {
+  constructor(private readonly clients: TestClient[]) {
     this.editorTexts = clients.map(() => new Map());
   }
 
   /** The words and tab URLs that were written, and that no user has removed or purged. */
   getExpectedContent() {
     return { words: [...this.wordsByNote.values()].flat(), urls: [...this.sessionIdsByUrl.keys()] };
+  }
+
+  /** Runs actions on the first client, each on the first record that it applies to. */
+  async runActions(actions: Step['action'][]) {
+    for (const action of actions)
+      await this.runStep({ action, clientIndex: 0, target: 0, variant: 0 });
   }
 
   async runStep(step: Step) {
@@ -119,7 +156,7 @@ export class Simulation {
     const context = selectElement(await client.listContexts(), variant);
     const base = { title: word, contextId: target % 2 === 0 ? context?.id : null };
     const url = `https://example.com/${word}`;
-    const name = selectElement(CONTEXT_NAMES, target)!;
+    const name = selectElement(CONTEXT_NAMES, target + this.stepCount)!;
     const isEven = variant % 2 === 0;
 
     switch (action) {
@@ -158,6 +195,12 @@ export class Simulation {
         this.sessionIdsByUrl.delete(tab.url);
         return client.removeTab(session.id, tab.url);
       }
+      case 'removeAndRestoreTab': {
+        const tab = session && selectElement(session.tabs, variant);
+        if (!tab) return;
+        await client.removeTab(session.id, tab.url);
+        return client.restoreTab(session.id, tab);
+      }
       case 'createBookmark':
         return client.createBookmark({ ...base, url });
       case 'createVoiceNote':
@@ -189,11 +232,15 @@ export class Simulation {
       case 'captureChat': {
         const turns = buildTurns(Array.from({ length: this.stepCount }, (_, index) => `t${index}`));
         const chat = { ...this.chat, turns };
-        return this.account.push([{ kind: 'captureChat', item: chat, isUserInitiated: isEven }]);
+        return queueExtensionMutation(client, {
+          kind: 'captureChat',
+          item: chat,
+          isUserInitiated: isEven,
+        });
       }
       case 'backUpTabs': {
         const tabs = createTabs([{ url }], randomUUID);
-        return this.account.push([{ kind: 'backUpTabs', weekKey: '2027-W01', tabs }]);
+        return queueExtensionMutation(client, { kind: 'backUpTabs', weekKey: '2027-W01', tabs });
       }
       case 'waitForWeeks':
         client.environment.clockOffsetMs += 14 * DAY_MS;
