@@ -72,6 +72,14 @@ def take_credit(user: User, *, now: datetime | None = None) -> None:
         raise NoCreditsError(f"user_id={user.id} has no credits")
 
 
+def add_months_from_anchor(start: datetime, month_count: int, *, anchor: datetime) -> datetime:
+    """Like add_months, but a start that ends a period of anchor returns to the anchor's day."""
+    elapsed_month_count = (start.year - anchor.year) * 12 + start.month - anchor.month
+    if add_months(anchor, elapsed_month_count) == start:
+        return add_months(anchor, elapsed_month_count + month_count)
+    return add_months(start, month_count)
+
+
 def extend_pro(user: User, *, month_count: int, now: datetime | None = None) -> None:
     """Add month_count months of Pro, after any Pro time that user has left.
 
@@ -80,7 +88,9 @@ def extend_pro(user: User, *, month_count: int, now: datetime | None = None) -> 
     """
     now = now or datetime.now(UTC)
     apply_due_reset(user, now=now)
-    user.pro_expires_at = add_months(max(user.pro_expires_at or now, now), month_count)
+    user.pro_expires_at = add_months_from_anchor(
+        max(user.pro_expires_at or now, now), month_count, anchor=user.credits_anchor_at
+    )
     if user.credits_plan is Plan.FREE:
         user.credits_anchor_at = now
         start_credit_period(user, now=now)

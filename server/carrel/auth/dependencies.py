@@ -80,8 +80,8 @@ def get_detached_user(
     return caller.user
 
 
-# For routes that read a slow body. CurrentUser would keep one of the few request sessions
-# until the route returns.
+# For routes that wait for a slow body or another server. CurrentUser would keep one of the few
+# request sessions until the route returns.
 DetachedUser = Annotated[User, Depends(get_detached_user)]
 
 

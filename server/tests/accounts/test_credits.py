@@ -124,6 +124,15 @@ def test_early_renewal_adds_to_the_remaining_time():
     assert user.pro_expires_at == parse_date("2027-03-20")
 
 
+def test_pro_from_31_january_that_is_renewed_in_february_lasts_until_31_march():
+    user = build_user()
+    buy_pro(user, "2027-01-31")
+
+    buy_pro(user, "2027-02-27")
+
+    assert user.pro_expires_at == parse_date("2027-03-31")
+
+
 def test_annual_plan_resets_to_500_each_month():
     user = build_user()
     buy_pro(user, "2027-01-20", month_count=12)

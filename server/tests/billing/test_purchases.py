@@ -1,10 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
+from threading import Event
 from uuid import uuid4
 
 import pytest
 
 from carrel.accounts.models import User
+from carrel.billing.receipts import InvalidReceiptError
 from tests.support.ask import get_credits
 from tests.support.sign_in import get_error
 
@@ -21,6 +23,25 @@ def test_pro_purchase_returns_a_pro_account_with_500_credits(client):
     account = post_receipt(client, create_receipt("pro_monthly")).json()
 
     assert (account["plan"], account["credits"]["monthlyRemaining"]) == ("pro", 500)
+
+
+def test_hanging_store_does_not_block_other_routes(client, services):
+    is_verifying, may_finish = Event(), Event()
+
+    def verify_receipt(receipt):
+        is_verifying.set()
+        may_finish.wait(30)
+        raise InvalidReceiptError("the store did not answer")
+
+    services.purchase_verifier.verify_receipt = verify_receipt
+    with ThreadPoolExecutor(50) as executor:
+        futures = [executor.submit(post_receipt, client, "receipt") for _ in range(50)]
+        is_verifying.wait(30)
+        response = client.get("/account")
+        finished_count = sum(future.done() for future in futures)
+        may_finish.set()
+
+    assert (response.status_code, finished_count) == (200, 0)
 
 
 def test_annual_purchase_lasts_a_year(client, user, session_factory):
