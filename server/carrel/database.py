@@ -10,6 +10,15 @@ from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 POOL_SIZE = 20
 # The rest of the pool serves streams and background work, which open their own sessions.
 MAX_CONCURRENT_REQUEST_SESSIONS = 14
+# A waiting connection sends nothing, so only keepalives reveal a database host that has vanished.
+CONNECTION_TIMEOUTS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+}
+# The timeout frees a user's lock that a frozen or vanished API process holds.
+SESSION_OPTIONS = "-c timezone=UTC -c idle_in_transaction_session_timeout=2min"
 
 
 class Base(DeclarativeBase):
@@ -41,7 +50,7 @@ def create_database_engine(database_url: str) -> Engine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
+        connect_args={"options": SESSION_OPTIONS, **CONNECTION_TIMEOUTS},
     )
 
 

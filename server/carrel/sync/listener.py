@@ -12,6 +12,7 @@ from psycopg import sql
 from sqlalchemy import make_url
 
 from carrel.accounts.versions import CHANGE_CHANNEL
+from carrel.database import CONNECTION_TIMEOUTS
 
 RECONNECT_DELAY_SECONDS = 1
 
@@ -55,13 +56,7 @@ class ChangeListener:
 
     async def _listen(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self._conninfo,
-            autocommit=True,
-            connect_timeout=5,
-            # The connection sends nothing, so only keepalives reveal a host that has vanished.
-            keepalives_idle=15,
-            keepalives_interval=5,
-            keepalives_count=3,
+            self._conninfo, autocommit=True, **CONNECTION_TIMEOUTS
         ) as connection:
             await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(CHANGE_CHANNEL)))
             # Notifications from before this point were not delivered.

@@ -76,6 +76,11 @@ def test_requests_succeed_after_the_database_drops_its_connections(client, sessi
         assert client.get("/account").status_code == 200
 
 
+def test_database_ends_transactions_that_a_frozen_process_leaves_open(session_factory):
+    with session_factory() as db_session:
+        assert db_session.scalar(text("SHOW idle_in_transaction_session_timeout")) == "2min"
+
+
 def test_hanging_mail_server_does_not_block_other_routes(client, mailer):
     is_sending, may_finish = threading.Event(), threading.Event()
     mailer.send = lambda mail: (is_sending.set(), may_finish.wait(30))
