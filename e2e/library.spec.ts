@@ -194,3 +194,22 @@ test('an item restored from Trash returns to the Library', async ({ openApp, cre
 
   await expect.poll(() => pullItems(account.api, 'note')).toHaveLength(1);
 });
+
+test('a chat opened at a passage scrolls back to its first message', async ({
+  openApp,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  const texts = Array.from({ length: 100 }, (_, index) => `Message number ${index}.`);
+  const item = buildChat({ title: 'Long chat', turns: buildTurns([...texts, 'zebrafish']) });
+  await pushContents(account.api, [{ kind: 'captureChat', item, isUserInitiated: false }]);
+  const page = await openApp(account);
+  await searchFor(page, 'zebrafish');
+  await page.getByRole('button', { name: /Long chat.*zebrafish/ }).click();
+  await expect(getVisibleText(page, 'Message number 99.')).toBeInViewport();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -700);
+    await expect(getVisibleText(page, 'Message number 0.')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100], timeout: 60_000 });
+});

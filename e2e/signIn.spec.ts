@@ -4,7 +4,6 @@ import {
   pressButton,
   relaunchApp,
   requestSignInCode,
-  setDevControls,
   signInByEmail,
   test,
 } from './support/fixtures';
@@ -48,8 +47,7 @@ test('a server that never answers times out and keeps the user on Sign-in', asyn
 });
 
 test('one tap opens the demo library', async ({ openApp }) => {
-  const page = await openApp(null);
-  await setDevControls(page, { isPanelHidden: false });
+  const page = await openApp(null, { isPanelHidden: false });
 
   await pressButton(page, 'Open the demo library');
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Turn } from '../../../common/api/types';
@@ -12,6 +12,7 @@ import { TurnView } from './TurnView';
 const PASSAGE_MARGIN = 120;
 // A passage this near the start is visible without scrolling the title away.
 const FIRST_SCREEN_HEIGHT = 240;
+const MIN_EARLIER_TURN_COUNT = 20;
 
 interface TurnListProps {
   itemId: string;
@@ -28,20 +29,37 @@ export function TurnList({ itemId, assistantName, header, target }: TurnListProp
   // How far into its turn the passage starts; a turn can be many screens long.
   const [passageOffset, setPassageOffset] = useState(0);
   const targetId = target?.turnId;
+  const targetIndex = turns.data?.findIndex(({ id }) => id === targetId) ?? -1;
+  // Turns that are prepended during a scroll displace it, so none load while one is under way.
+  const isScrollingToTarget = useRef(Boolean(targetId));
+  const { hasPreviousPage, fetchPreviousPage } = turns;
+  const needsEarlierTurns =
+    hasPreviousPage && targetIndex >= 0 && targetIndex < MIN_EARLIER_TURN_COUNT;
 
   useEffect(() => {
-    const index = list.current?.props.data?.findIndex(({ id }) => id === targetId) ?? -1;
-    if (!isLoaded || index < 0) return;
-    const isOnFirstScreen =
-      Boolean(list.current?.props.ListHeaderComponent) &&
-      (list.current?.getLayout(index)?.y ?? Infinity) + passageOffset < FIRST_SCREEN_HEIGHT;
-    if (isOnFirstScreen) list.current?.scrollToOffset({ offset: 0 });
-    else void list.current?.scrollToIndex({ index, viewOffset: passageOffset - PASSAGE_MARGIN });
+    if (needsEarlierTurns) void fetchPreviousPage();
+  }, [fetchPreviousPage, needsEarlierTurns]);
+
+  const scrollToTarget = useEffectEvent(async () => {
+    const turnOffset = list.current?.getLayout(Math.max(targetIndex, 0))?.y ?? 0;
+    isScrollingToTarget.current = true;
+    if (!hasPreviousPage && turnOffset + passageOffset < FIRST_SCREEN_HEIGHT) {
+      list.current?.scrollToOffset({ offset: 0 });
+    } else {
+      await list.current?.scrollToIndex({
+        index: targetIndex,
+        viewOffset: passageOffset - PASSAGE_MARGIN,
+      });
+    }
+    isScrollingToTarget.current = false;
+  });
+
+  useEffect(() => {
+    if (isLoaded && targetId) void scrollToTarget();
   }, [isLoaded, passageOffset, targetId]);
 
   if (turns.error) return <ErrorState error={turns.error} onRetry={turns.refetch} />;
-  if (!turns.data) return <View style={styles.content}>{header}</View>;
-  const targetIndex = turns.data.findIndex(({ id }) => id === targetId);
+  if (!turns.data || needsEarlierTurns) return <View style={styles.content}>{header}</View>;
 
   return (
     <FlashList
@@ -58,11 +76,13 @@ export function TurnList({ itemId, assistantName, header, target }: TurnListProp
           onPassageLayout={turn.id === targetId ? setPassageOffset : undefined}
         />
       )}
-      ListHeaderComponent={turns.hasPreviousPage ? null : header}
+      ListHeaderComponent={hasPreviousPage ? null : header}
       initialScrollIndex={targetIndex > 0 ? targetIndex : undefined}
       onLoad={() => setIsLoaded(true)}
       onStartReached={() =>
-        turns.hasPreviousPage && turns.fetchPreviousPage({ cancelRefetch: false })
+        hasPreviousPage &&
+        !isScrollingToTarget.current &&
+        fetchPreviousPage({ cancelRefetch: false })
       }
       onEndReached={() => turns.hasNextPage && turns.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={2}

@@ -99,7 +99,8 @@ export function LibraryRow({
             </View>
           ) : undefined
         }
-        onPressIn={() => (isSwiping.current = false)}
+        // Only observes the start of a touch; returning false leaves it to the card.
+        onStartShouldSetResponderCapture={() => (isSwiping.current = false)}
         onPress={handlePress}
         onLongPress={() => !isSwiping.current && onToggle()}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -62,7 +62,7 @@ export function getHeadline(reason: PaywallReason, { plan, credits }: Account): 
     case 'upgrade':
       return {
         title: 'Do more with Pro',
-        message: 'Room for all your research, and more answers from it.',
+        message: 'Room for all your research, and more answers.',
       };
   }
 }
