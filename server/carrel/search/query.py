@@ -7,6 +7,8 @@ from carrel.search.postings import MAX_TERM_COUNT, Lookup
 from carrel.search.tokenizer import Token, tokenize_text
 
 QUOTE_PATTERN = re.compile('["“”„«»]')
+# A comma separates words as a space does, except inside a number.
+SEPARATOR_PATTERN = re.compile(r"[\s;，、。；]|,(?!\d)")
 # An exact word outranks a longer word that starts with it, and the parts of a compound.
 INEXACT_MATCH_WEIGHT = 0.25
 
@@ -28,7 +30,7 @@ def parse_query(query: str) -> list[Phrase]:
     is_last_word_open = False
     for index, segment in enumerate(segments):
         is_quoted = index % 2 == 1
-        for phrase_text in [segment] if is_quoted else segment.split():
+        for phrase_text in [segment] if is_quoted else SEPARATOR_PATTERN.split(segment):
             if tokens := tokenize_text(phrase_text)[:remaining_count]:
                 phrases.append([QueryWord(token) for token in tokens])
                 remaining_count -= len(tokens)

@@ -22,7 +22,7 @@ MARK = r"[\p{M}\uff9e\uff9f]"
 CLITIC = rf"['’](?i:s|d|m|ll|re|ve)(?!{SPACED})"
 WORD_PATTERN = regex.compile(
     rf"""
-    (?P<unspaced>{UNSPACED}{MARK}*)
+    (?P<unspaced>{UNSPACED}{MARK}{{0,8}})
     | (?P<spaced>
         {SPACED}
         (?: [{SPACED}\p{{M}}]+
@@ -75,6 +75,9 @@ def fold_word(word: str) -> str:
     return unicodedata.normalize("NFC", folded)[:MAX_TERM_LENGTH]
 
 
+fold_character = lru_cache(maxsize=20_000)(fold_word)
+
+
 def stem_word(word: str) -> str:
     # A Stemmer is not thread-safe, and is cheap to create without its cache.
     stem: str = Stemmer("english", 0).stemWord(word)
@@ -93,9 +96,9 @@ def create_spaced_token(match: regex.Match[str]) -> Token:
 
 
 def create_unspaced_token(match: regex.Match[str], next_match: regex.Match[str] | None) -> Token:
-    character = fold_word(match[0])
+    character = fold_character(match[0])
     if next_match and next_match["unspaced"] and next_match.start() == match.end():
-        bigram = character + fold_word(next_match[0])
+        bigram = character + fold_character(next_match[0])
         return Token(*match.span(), bigram, bigram, (), (character, bigram), is_unspaced=True)
     return Token(*match.span(), character, character, (), (character,), is_unspaced=True)
 

@@ -19,6 +19,7 @@ MATCHES = {
     "Chinese word": ("明天讨论项目预算", "项目", ["项目"]),
     "Chinese character": ("明天讨论项目预算", "预", ["预"]),
     "Chinese words in any order": ("明天讨论项目预算", "预算 明天", ["明天", "预算"]),
+    "Chinese comma in the query": ("明天讨论项目预算", "预算，明天", ["明天", "预算"]),
     "Latin inside Chinese": ("使用Python编程", "python", ["Python"]),
     "Japanese": ("大阪でラーメンを食べた", "ラーメン", ["ラーメン"]),
     "Korean with a particle": ("서울에서 회의", "서울", ["서울"]),
