@@ -15,7 +15,7 @@ interface UploadRow {
   next_attempt_at: number;
 }
 
-async function listUploads(sql: SqlExecutor): Promise<VoiceNoteUpload[]> {
+export async function listUploads(sql: SqlExecutor): Promise<VoiceNoteUpload[]> {
   const rows = await sql.getAll<UploadRow>(`
     SELECT id, summary ->> 'uploadState' AS upload_state, deleted_at, failure_count, next_attempt_at,
       EXISTS (SELECT 1 FROM outbox WHERE record_id = id AND kind = 'createItem') AS has_unsynced_create

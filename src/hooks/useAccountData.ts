@@ -4,13 +4,16 @@ import { format } from 'date-fns';
 import { ApiError, hasErrorCode } from '../../common/api/errors';
 import { deleteAccount, getExportUrl } from '../api/account';
 import { getSyncProgress } from '../database/syncState';
+import { listUploads } from '../database/voiceNotes';
+import type { SqlExecutor } from '../services/database';
+import { listAudioEntries } from '../services/recording/audioPaths';
+import type { AudioFileStore } from '../services/voice/audioFiles';
 import { useAuth } from './auth/useAuth';
 import { useSignOut } from './auth/useOpenLibrary';
 import { getPendingReceipts } from './billing/receipts';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useLibrary } from './useLibrary';
 import { useServices } from './useServices';
-import { usePendingUploadCount } from './voice/useUploads';
 
 export interface UnsyncedData {
   changeCount: number;
@@ -18,14 +21,28 @@ export interface UnsyncedData {
   purchaseCount: number;
 }
 
+/** Counts more than the upload queue does: also recordings in Trash, and those not yet joined. */
+async function countLocalRecordings(
+  sql: SqlExecutor,
+  files: AudioFileStore,
+  accountId: string,
+): Promise<number> {
+  const entries = await listAudioEntries(files, accountId);
+  const localNoteIds = new Set(entries.map((entry) => entry.noteId));
+  const uploads = await listUploads(sql);
+  return uploads.filter(({ noteId, isUploaded }) => !isUploaded && localNoteIds.has(noteId)).length;
+}
+
 /** What exists only on this device. Undefined until it is known, which is not the same as none. */
 export function useUnsyncedData(): UnsyncedData | undefined {
-  const recordingCount = usePendingUploadCount();
+  const { accountId } = useLibrary();
+  const { voice } = useServices();
   const { data } = useDatabaseQuery(['unsyncedData'], async (sql) => ({
     changeCount: (await getSyncProgress(sql)).unsyncedCount,
+    recordingCount: await countLocalRecordings(sql, voice.files, accountId),
     purchaseCount: (await getPendingReceipts(sql)).length,
   }));
-  return data && { ...data, recordingCount };
+  return data;
 }
 
 /** Syncs, then shares a ZIP of the context with this id, or for null of the whole account. */

@@ -6,11 +6,6 @@ export type PendingUpload =
   | { state: 'waiting' | 'uploading' }
   | { state: 'failed'; nextAttemptAt: string; retry: () => Promise<void> };
 
-/** The number of recordings whose audio exists only on this device. */
-export function usePendingUploadCount(): number {
-  return useStore(useVoiceLibrary().transfers.store, (state) => state.pendingUploads.length);
-}
-
 /** Null when this device has no audio to upload for the note. */
 export function usePendingUpload(noteId: string): PendingUpload | null {
   const { transfers } = useVoiceLibrary();
