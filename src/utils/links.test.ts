@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { findLinks } from './links';
+import { MAX_URL_LENGTH } from '../../common/limits';
+import { findLinks, hasOversizedUrl } from './links';
 
 const findUrls = (text: string) => findLinks(text).map((link) => link.url);
 
@@ -50,4 +51,13 @@ test('ignores schemes other than http and https', () => {
 
 test('lists a repeated page once', () => {
   expect(findUrls('https://a.example/1\nhttps://a.example/1')).toEqual(['https://a.example/1']);
+});
+
+test.each([
+  [MAX_URL_LENGTH, false],
+  [MAX_URL_LENGTH + 1, true],
+])('a URL of %i characters is oversized: %s', (length, expected) => {
+  const url = 'https://example.com/'.padEnd(length, 'a');
+
+  expect(hasOversizedUrl(`See ${url} today`)).toBe(expected);
 });

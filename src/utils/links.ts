@@ -1,7 +1,7 @@
 import LinkifyIt, { type Match } from 'linkify-it';
 
 import type { Link } from '../../common/sync/tabs';
-import { MAX_TITLE_LENGTH } from '../../common/limits';
+import { MAX_TITLE_LENGTH, MAX_URL_LENGTH } from '../../common/limits';
 import { formatCount, truncateText } from '../../common/text';
 import { getDisplayHost, getPageKey, sanitizeWebUrl } from '../../common/url';
 
@@ -42,6 +42,11 @@ export function findLinks(text: string): Link[] {
     }
   }
   return [...linksByPage.values()];
+}
+
+/** True if text has a URL that findLinks leaves out for exceeding MAX_URL_LENGTH. */
+export function hasOversizedUrl(text: string): boolean {
+  return text.match(/https?:\/\/\S+/gi)?.some((url) => url.length > MAX_URL_LENGTH) ?? false;
 }
 
 /** A title for a session that was given none, such as "example.com and 2 more sites". */
