@@ -31,16 +31,20 @@ export default defineConfig(
   ]),
   expo,
   {
+    // The compiler resolves imports; these rules repeat that work slowly.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
     files: ['**/*.ts', '**/*.tsx'],
     extends: [typescript.configs.strict.at(-1)],
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
-      // The compiler resolves imports; these rules repeat that work slowly.
-      'import/namespace': 'off',
-      'import/no-named-as-default': 'off',
-      'import/no-named-as-default-member': 'off',
-      'import/no-unresolved': 'off',
     },
   },
   {

@@ -29,6 +29,7 @@ export default defineConfig({
       timeout: 600_000,
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'benchmark', testDir: 'benchmarks', timeout: 0 },
   ],
   webServer: runningAppUrl
     ? undefined
