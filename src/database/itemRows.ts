@@ -3,7 +3,7 @@ import type { Item } from '../../common/api/types';
 import { truncateText } from '../../common/text';
 import { getDisplayHost, getPageKey } from '../../common/url';
 import type { SqlValue } from '../services/database';
-import { removeMarkdown } from './markdownText';
+import { getFirstParagraph } from './markdownText';
 import type { ItemMetadata, StoredItem } from './types';
 
 const PREVIEW_LENGTH = 160;
@@ -62,7 +62,7 @@ function getPreviewSource(item: Item): string {
     case 'chat': {
       // The title usually repeats the first prompt.
       const turn = item.turns.find(({ role }) => role === 'assistant') ?? item.turns[0];
-      return removeMarkdown(turn?.markdown.slice(0, PREVIEW_MARKDOWN_LENGTH) ?? '');
+      return getFirstParagraph(turn?.markdown.slice(0, PREVIEW_MARKDOWN_LENGTH) ?? '');
     }
   }
 }

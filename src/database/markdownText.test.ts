@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { removeMarkdown } from './markdownText';
+import { getFirstParagraph, removeMarkdown } from './markdownText';
 
 test.each([
   ['## Plan', 'Plan'],
@@ -11,4 +11,10 @@ test.each([
   ['max_row_count in List<String> is 2 ** 8', 'max_row_count in List<String> is 2 ** 8'],
 ])('%j becomes %j', (markdown, expected) => {
   expect(removeMarkdown(markdown)).toBe(expected);
+});
+
+test('the first paragraph excludes the heading before it and the table after it', () => {
+  const markdown = '## Plans\n\n**Flat** is cheaper.\n\n| Plan | Price |';
+
+  expect(getFirstParagraph(markdown)).toBe('Flat is cheaper.');
 });

@@ -4,6 +4,8 @@ const TABLE_ROW = /^[ \t]*\|(.*)\|[ \t]*$/gm;
 const LINE_MARKER = /^[ \t]*(?:#{1,6}|>|[-*+])[ \t]+/gm;
 const LINK = /!?\[([^[\]\n]*)\]\([^()\s]*\)/g;
 const BOLD_OR_CODE = /\*\*(?=\S)([^*\n]+)\*\*|`([^`\n]+)`/g;
+const HEADING = /^#{1,6}[ \t].*$/gm;
+const BLANK_LINE = /\n\s*\n/;
 
 /**
  * Removes the Markdown syntax that clutters a one-line excerpt. Single `*`, `_` and `<>` stay,
@@ -17,4 +19,10 @@ export function removeMarkdown(markdown: string): string {
     .replace(LINE_MARKER, '')
     .replace(LINK, '$1')
     .replace(BOLD_OR_CODE, '$1$2');
+}
+
+/** Returns the first paragraph that is not a heading, as plain text. */
+export function getFirstParagraph(markdown: string): string {
+  const [paragraph = ''] = markdown.replace(HEADING, '').trim().split(BLANK_LINE);
+  return removeMarkdown(paragraph);
 }
