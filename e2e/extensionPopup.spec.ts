@@ -8,14 +8,14 @@ import {
   revokeExtensions,
 } from '../tests/support/serverRecords';
 import { expectChatTexts, openChat, openChatsTab } from './support/capture';
-import { expect, test } from './support/extension';
+import { expect, openPopup, test } from './support/extension';
 import { pressButton } from './support/fixtures';
 import { openTabs, setServerReachable } from './support/tabs';
 
 test('a wrong pairing code gets an explanation, and stays in the field', async ({
   launchExtension,
 }) => {
-  const popup = await (await launchExtension(null)).openPage('popup.html');
+  const popup = await openPopup(await launchExtension(null));
 
   await popup.getByLabel('Pairing code').fill('AAAA-AAAA');
   await pressButton(popup, 'Connect');
@@ -27,7 +27,7 @@ test('a wrong pairing code gets an explanation, and stays in the field', async (
 test('a revoked browser asks to be connected again', async ({ extension, account }) => {
   await revokeExtensions(account.api);
 
-  const popup = await extension.openPage('popup.html');
+  const popup = await openPopup(extension);
 
   await expect(popup.getByRole('heading', { name: 'This browser was disconnected' })).toBeVisible();
 });
@@ -39,7 +39,7 @@ test('a queued save is listed, and syncs after the browser restarts', async ({
   const extension = await launchExtension(account, { profileName: 'work' });
   await openTabs(extension, createUrls(2));
   await setServerReachable(extension, false);
-  const popup = await extension.openPage('popup.html');
+  const popup = await openPopup(extension);
   await pressButton(popup, 'New session');
   await pressButton(popup, '1 waiting');
   await expect(popup.getByRole('list', { name: 'Waiting to sync' })).toContainText('2 tabs');

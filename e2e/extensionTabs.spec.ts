@@ -8,7 +8,7 @@ import {
   pushContext,
   pushTabSession,
 } from '../tests/support/serverRecords';
-import { expect, test, type Extension } from './support/extension';
+import { expect, openPopup, test, type Extension } from './support/extension';
 import { pressButton } from './support/fixtures';
 import {
   getTabRow,
@@ -20,7 +20,7 @@ import {
 } from './support/tabs';
 
 async function saveNewSession(extension: Extension, popup?: Page) {
-  popup ??= await extension.openPage('popup.html');
+  popup ??= await openPopup(extension);
   await pressButton(popup, 'New session');
   await popup.getByText('Close saved tabs? These will close:').waitFor();
   return popup;
@@ -31,7 +31,7 @@ test('check 2: five open tabs are saved as a session with a note', async ({
   account,
 }) => {
   await openTabs(extension, createUrls(5));
-  const popup = await extension.openPage('popup.html');
+  const popup = await openPopup(extension);
 
   await popup.getByLabel('Note').fill('pricing research');
   await pressButton(popup, 'New session');
@@ -49,7 +49,7 @@ test('check 3: only the two new tabs are added to the last session', async ({
   await openTabs(extension, createUrls(5));
   await (await saveNewSession(extension)).close();
   await openTabs(extension, createUrls(2, 6));
-  const popup = await extension.openPage('popup.html');
+  const popup = await openPopup(extension);
   await expect(popup.getByText('7 open tabs · 2 new')).toBeVisible();
 
   await pressButton(popup, 'Add new tabs to last session');
@@ -62,7 +62,7 @@ test('check 4: only the listed saved tabs close, and an unsaved tab stays open',
   extension,
 }) => {
   await openTabs(extension, createUrls(3));
-  const popup = await extension.openPage('popup.html');
+  const popup = await openPopup(extension);
   await getTabRow(popup, 'Page 2').getByRole('checkbox').uncheck();
   await saveNewSession(extension, popup);
   await expect(popup.getByRole('listitem')).toHaveText([/Page 1/, /Page 3/]);
@@ -82,7 +82,7 @@ test('check 5: restoring on a second device opens only the missing tabs', async 
   await saveNewSession(extension);
   const secondExtension = await launchExtension(account);
   await openTabs(secondExtension, ['https://site.example/2']);
-  const popup = await secondExtension.openPage('popup.html');
+  const popup = await openPopup(secondExtension);
 
   await popup.getByRole('tab', { name: 'Restore' }).click();
   await expect(popup.getByText('3 tabs · 1 already open')).toBeVisible();
@@ -100,7 +100,7 @@ test('T1: a similar page stays open, and one tap saves it', async ({
   await pushTabSession(account.api, [savedUrl]);
   const extension = await launchExtension(account);
   await openTabs(extension, [savedUrl, similarUrl]);
-  const popup = await extension.openPage('popup.html');
+  const popup = await openPopup(extension);
 
   await pressButton(popup, 'Add new tabs to last session');
   await pressButton(popup, 'Confirm');
@@ -117,7 +117,7 @@ test('T2: a save while the server is unreachable is queued, and closing is not o
 }) => {
   await openTabs(extension, createUrls(5));
   await setServerReachable(extension, false);
-  const popup = await extension.openPage('popup.html');
+  const popup = await openPopup(extension);
 
   await pressButton(popup, 'New session');
 
@@ -132,7 +132,7 @@ test('T2: a save past the free limit is queued, and closing is not offered', asy
 }) => {
   await fillFreeAccount(account.api);
   await openTabs(extension, createUrls(5));
-  const popup = await extension.openPage('popup.html');
+  const popup = await openPopup(extension);
 
   await pressButton(popup, 'New session');
 
@@ -152,7 +152,7 @@ test('T3: a listed tab that navigates before Confirm stays open', async ({ exten
   expect(await listTabUrls(extension)).toEqual(['https://site.example/elsewhere']);
 });
 
-// tests/extension/tabs.test.ts restores the full 150 tabs, without a renderer process for each.
+// tests/extension/sessions.test.ts restores the full 150 tabs, without a renderer process for each.
 test('T4: a restore outlives the popup, and restoring again opens no duplicates', async ({
   account,
   launchExtension,
@@ -160,8 +160,8 @@ test('T4: a restore outlives the popup, and restoring again opens no duplicates'
   await pushTabSession(account.api, createUrls(25));
   const extension = await launchExtension(account);
   await openTabs(extension, createUrls(2));
-  const popup = await extension.openPage('popup.html');
-  const secondPopup = await extension.openPage('popup.html');
+  const popup = await openPopup(extension);
+  const secondPopup = await openPopup(extension);
   await popup.getByRole('tab', { name: 'Restore' }).click();
 
   await pressButton(popup, /^Restore /);
@@ -177,7 +177,7 @@ test('T4: a restore outlives the popup, and restoring again opens no duplicates'
 test('T6: without site access the popup explains how to grant it, and offers no save', async ({
   extension,
 }) => {
-  const popup = await extension.openPage('popup.html');
+  const popup = await openPopup(extension);
 
   await replaceTabs(popup, [{ url: '' }, { url: '' }]);
 
@@ -204,7 +204,7 @@ test('Undo reopens closed tabs, also from a later popup', async ({ extension }) 
   await popup.getByText('2 tabs closed').waitFor();
   await popup.close();
 
-  await pressButton(await extension.openPage('popup.html'), 'Undo');
+  await pressButton(await openPopup(extension), 'Undo');
 
   await expect.poll(() => listTabUrls(extension)).toEqual(createUrls(2));
 });
@@ -233,7 +233,7 @@ test('opening the popup sends no URL of a tab anywhere', async ({ extension }) =
     response.url().includes('/sync/pull'),
   );
 
-  await (await extension.openPage('popup.html')).getByText('2 open tabs').waitFor();
+  await (await openPopup(extension)).getByText('2 open tabs').waitFor();
   await pull;
 
   expect(requestTexts.join()).not.toContain('site.example');
@@ -242,7 +242,7 @@ test('opening the popup sends no URL of a tab anywhere', async ({ extension }) =
 test('a saved tab carries the icon from the browser’s cache', async ({ extension, account }) => {
   const iconServer = await startIconServer();
   await openTabs(extension, [iconServer.url]);
-  const popup = await extension.openPage('popup.html');
+  const popup = await openPopup(extension);
   await getTabRow(popup, '127.0.0.1').locator('img').waitFor();
   await iconServer.stop();
 

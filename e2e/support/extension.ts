@@ -65,6 +65,13 @@ export async function launchChromium(
   };
 }
 
+/** Opens the popup as the active tab, where it draws at full speed but has no web page behind it. */
+export async function openPopup(extension: Extension) {
+  const popup = await extension.openPage('popup.html');
+  await popup.bringToFront();
+  return popup;
+}
+
 /** Types a new pairing code of account into the popup. */
 export async function enterPairingCode(popup: Page, account: Pick<TestAccount, 'api'>) {
   const { data } = await account.api.post<Schemas['PairingCodeResponse']>('/auth/pairing-codes');
@@ -111,7 +118,7 @@ export const test = base.extend<Fixtures, { extensionPath: string }>({
         if (isOwn && isProblem) loggedProblems.push(message.text());
       });
       if (account) {
-        const popup = await extension.openPage('popup.html');
+        const popup = await openPopup(extension);
         await enterPairingCode(popup, account);
         await popup.close();
       }

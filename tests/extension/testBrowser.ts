@@ -13,6 +13,7 @@ import {
 import { PairingManager } from '../../extension/background/pairing';
 import { readLibrary } from '../../extension/storage/library';
 import { createFaviconReader } from '../../extension/tabs/favicons';
+import { findLastSession } from '../../extension/tabs/lastSession';
 import { listOpenTabs } from '../../extension/tabs/openTabs';
 import { dropRequest, sendRequest } from '../support/testClient';
 import { FakeTabs } from './fakeTabs';
@@ -81,3 +82,12 @@ export function createTestBrowser(baseUrl: string) {
 }
 
 export type TestBrowser = ReturnType<typeof createTestBrowser>;
+
+/** Adds the open tabs to the last session, as the popup does. */
+export async function addOpenTabs(browser: TestBrowser, fields = {}) {
+  await browser.send('syncNow');
+  const { tabSessions, queuedMutations } = await browser.readLibrary();
+  const itemId = findLastSession(tabSessions, queuedMutations)!.id;
+  const tabs = await browser.listTabs();
+  return browser.send('addNewTabs', { itemId, tabs, note: '', contextId: null, ...fields });
+}

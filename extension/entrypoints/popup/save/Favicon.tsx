@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { getHostTint } from '../../../../common/colors';
 import { getDisplayHost } from '../../../../common/url';
 import { FAVICON_CACHE_URL } from '../../../config';
 import { getFaviconSource } from '../../../tabs/favicons';
 import type { OpenTab } from '../../../tabs/openTabs';
-
-const LETTER_COLORS = ['session', 'voice', 'bookmark', 'note', 'chat'];
 
 interface FaviconProps {
   tab: OpenTab;
@@ -21,13 +20,12 @@ export function Favicon({ tab }: FaviconProps): ReactElement {
     );
   }
   const host = getDisplayHost(tab.url);
-  const color = LETTER_COLORS[(host.charCodeAt(0) + host.length) % LETTER_COLORS.length];
   return (
     <span
       aria-hidden
       className="tile favicon"
       data-letter={host.charAt(0).toUpperCase()}
-      style={{ color: `var(--${color})` }}
+      style={{ color: `var(--${getHostTint(host)})` }}
     />
   );
 }
