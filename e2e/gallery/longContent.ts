@@ -27,8 +27,8 @@ export async function pushLongContent(api: ApiClient) {
       body: 'سنؤكد الأسعار الأسبوع المقبل بعد مراجعة العقد.',
     }),
     buildNote({
-      title: '下周确认供应商报价 📦✨',
-      body: '東京で会議をしました。見積もりは来週届きます。👍🏽',
+      title: '年度预算评审纪要 📦✨',
+      body: '契約書は金曜日までに送ります。見積もりは来週届きます。👍🏽',
     }),
     buildNote({
       title: `Note: ${LONG_TITLE}`,

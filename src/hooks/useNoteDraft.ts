@@ -1,7 +1,12 @@
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { showSnackbar } from '../stores/snackbarStore';
-import { NoteDraft, type NoteDraftState, type NoteText } from '../utils/noteDraft';
+import {
+  NoteDraft,
+  type NoteDraftState,
+  type NoteText,
+  type SaveNoteText,
+} from '../utils/noteDraft';
 import { useAppState } from './useAppState';
 import { useLibraryActions } from './useLibrary';
 
@@ -19,21 +24,18 @@ export function useNoteDraft(
   const actions = useLibraryActions();
   const title = storedNote?.title;
   const body = storedNote?.body;
-  const contextIdRef = useRef(newNoteContextId);
-  useEffect(() => {
-    contextIdRef.current = newNoteContextId;
-  }, [newNoteContextId]);
-
-  const [draft] = useState(
-    () =>
-      new NoteDraft(
-        storedNote && { title: storedNote.title, body: storedNote.body },
-        async (text, baseText) => {
-          if (baseText) await actions.updateItem(itemId, text, baseText);
-          else await actions.createNote({ ...text, id: itemId, contextId: contextIdRef.current });
-        },
-      ),
+  const saveText = useCallback<SaveNoteText>(
+    async (text, baseText) => {
+      if (baseText) await actions.updateItem(itemId, text, baseText);
+      else await actions.createNote({ ...text, id: itemId, contextId: newNoteContextId });
+    },
+    [actions, itemId, newNoteContextId],
   );
+  const [draft] = useState(
+    () => new NoteDraft(storedNote && { title: storedNote.title, body: storedNote.body }, saveText),
+  );
+
+  useEffect(() => draft.setSaveFunction(saveText), [draft, saveText]);
 
   useEffect(() => {
     if (title !== undefined && body !== undefined) draft.load({ title, body });

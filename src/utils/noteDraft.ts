@@ -36,7 +36,7 @@ export class NoteDraft {
 
   constructor(
     private baseText: NoteText | null,
-    private readonly saveText: SaveNoteText,
+    private saveText: SaveNoteText,
   ) {
     this.state = baseText
       ? { text: baseText, status: 'saved' }
@@ -49,6 +49,11 @@ export class NoteDraft {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
+
+  /** Replaces the function that later saves call. */
+  setSaveFunction(saveText: SaveNoteText): void {
+    this.saveText = saveText;
+  }
 
   edit(changes: Partial<NoteText>): void {
     const status = this.state.status === 'failed' ? 'failed' : 'edited';

@@ -56,6 +56,11 @@ function PurchaseNotice({ purchases }: { purchases: Purchases }): ReactElement |
       <Banner icon="information-circle-outline" message="The store has no purchases to restore." />
     );
   }
+  if (request === 'restore' && outcome === 'paid') {
+    return (
+      <Banner icon="information-circle-outline" message="The store has no active subscription." />
+    );
+  }
   return null;
 }
 
