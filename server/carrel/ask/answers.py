@@ -100,6 +100,7 @@ def store_answer(
             question=request.question,
             preset=request.preset,
             context_id=request.context_id,
+            item_ids=request.item_ids,
             previous_ask_id=request.previous_ask_id,
             answer=generated.text,
             citations=[citation.model_dump(mode="json") for citation in citations],

@@ -24,6 +24,7 @@ class AskQuery(UserRecord):
     question: Mapped[str]
     preset: Mapped[Preset | None]
     context_id: Mapped[UUID | None]
+    item_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
     previous_ask_id: Mapped[UUID | None]
     answer: Mapped[str]
     citations: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)

@@ -26,13 +26,14 @@ def build_ai_item_filter(
     *, user_id: UUID, context_id: UUID | None = None, item_ids: Collection[UUID] | None = None
 ) -> ColumnElement[bool]:
     """Match the user's items that are in scope, outside Trash and in no excluded context."""
-    excluded_context_ids = select(Context.id).where(
-        Context.user_id == user_id, Context.is_excluded_from_ai
+    # An item can be stored before its context is. Until then the context counts as excluded.
+    allowed_context_ids = select(Context.id).where(
+        Context.user_id == user_id, ~Context.is_excluded_from_ai
     )
     conditions = [
         Item.user_id == user_id,
         Item.deleted_at.is_(None),
-        or_(Item.context_id.is_(None), Item.context_id.not_in(excluded_context_ids)),
+        or_(Item.context_id.is_(None), Item.context_id.in_(allowed_context_ids)),
     ]
     if context_id is not None:
         conditions.append(Item.context_id == context_id)

@@ -84,6 +84,7 @@ class AskQueryRecord(ApiModel):
     question: str
     preset: Preset | None
     context_id: UUID | None
+    item_ids: list[UUID] | None
     previous_ask_id: UUID | None
     answer: str
     citations: list[Citation]

@@ -126,7 +126,11 @@ class SourceSelector:
         for index, item_id in enumerate(item_ids):
             remaining_word_count = self.max_word_count - count_words(passages)
             item_word_count = remaining_word_count // (len(item_ids) - index)
-            passages += self._read_items([item_id], max_word_count=item_word_count)
+            item_passages = self._read_items([item_id], max_word_count=item_word_count)
+            if not item_passages:
+                # One passage of a script without spaces can exceed item_word_count.
+                item_passages = self._read_items([item_id], max_word_count=remaining_word_count)[:1]
+            passages += item_passages
         return passages
 
     def find_passages(

@@ -9,6 +9,7 @@ down_revision = "0004"
 
 
 def upgrade() -> None:
+    op.add_column("ask_queries", sa.Column("item_ids", postgresql.ARRAY(sa.Uuid()), nullable=True))
     op.add_column(
         "ask_queries",
         sa.Column(

@@ -53,6 +53,14 @@ def test_answer_is_pulled_as_it_was_streamed(client):
     assert (stored["answer"], stored["citations"]) == (stream.text, stream.citations)
 
 
+def test_answer_is_pulled_with_its_item_scope(client):
+    note = create_note(client, body="The rent is 900.")
+
+    ask_question(client, "Explain this", item_ids=[note["id"]])
+
+    assert [stored["itemIds"] for stored in pull(client)["askQueries"]] == [[note["id"]]]
+
+
 def test_a1_citation_names_the_cited_note_and_an_unknown_number_is_dropped(client, language_model):
     create_note(client, title="A", body="rent 900")
     note_b = create_note(client, title="B", body="Signed today.\nfee 1,200")
@@ -140,6 +148,17 @@ def test_long_newest_item_leaves_room_for_the_others(client):
     sources = list_sources(client, "", preset="summary")
 
     assert sources[-1]["itemId"] == older_note["id"]
+
+
+def test_newest_item_is_used_when_its_first_passage_exceeds_its_share(client):
+    create_items(
+        client, [build_note(body="Old.", created_at=format_time(days=-1)) for _ in range(9)]
+    )
+    newest_note = create_note(client, body="予算は承認されました。" * 200)
+
+    sources = list_sources(client, "", preset="summary")
+
+    assert sources[0]["itemId"] == newest_note["id"]
 
 
 def test_preset_in_a_context_uses_it_when_the_question_matches_nothing(client):

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.ask import (
@@ -105,6 +107,12 @@ def test_hidden_voice_note_is_not_summarised(client, language_model, hide_item, 
 
     assert post_summarise(client, voice_note).json()["code"] == expected_code
     assert language_model.requests == []
+
+
+def test_item_whose_context_has_not_synced_is_not_listed_as_a_source(client):
+    create_note(client, body=SECRET, context_id=str(uuid4()))
+
+    assert list_sources(client, "rate") == []
 
 
 def test_asking_in_an_excluded_context_calls_no_model(client, language_model):

@@ -33,8 +33,8 @@ export interface Conversation {
 }
 
 function convertToExchange(askQuery: AskQuery): Exchange {
-  const { id, question, preset, contextId, previousAskId, answer, citations } = askQuery;
-  const request = { question, preset, contextId, previousAskId };
+  const { id, question, preset, contextId, itemIds, previousAskId, answer, citations } = askQuery;
+  const request = { question, preset, contextId, itemIds, previousAskId };
   return { askId: id, request, status: 'answered', text: answer, citations };
 }
 

@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import type { Account, Item } from '../../../common/api/types';
+import type { Account, AskQuery, Item } from '../../../common/api/types';
 import { buildAccount, buildNote } from '../../../tests/support/records';
 import { renderApp, type RouteHandlers } from '../../../tests/support/renderApp';
 import type { Services } from '../../services';
@@ -26,16 +26,22 @@ function createAnswerStream() {
 interface AskOptions {
   account?: Partial<Account>;
   items?: Item[];
+  askQueries?: AskQuery[];
   routes?: RouteHandlers;
 }
 
-/** Opens Ask with a server that syncs nothing and gives every question the same answer. */
-async function renderAsk({ account: fields, items = [NOTE], routes }: AskOptions = {}) {
+/** Opens Ask with a server that syncs only askQueries and gives every question the same answer. */
+async function renderAsk({
+  account: fields,
+  items = [NOTE],
+  askQueries = [],
+  routes,
+}: AskOptions = {}) {
   const account = buildAccount({ aiConsent: true, ...fields });
   const page = {
     items: [],
     contexts: [],
-    askQueries: [],
+    askQueries,
     purgedIds: [],
     cursor: 0,
     hasMore: false,
@@ -101,6 +107,31 @@ test('a follow-up names the answer before it', async () => {
 
   await waitFor(() => expect(askBodies).toHaveLength(2));
   expect(askBodies[1]!.previousAskId).toBe(askBodies[0]!.askId);
+});
+
+test('a follow-up to an answer from the history keeps its item scope', async () => {
+  const askQuery: AskQuery = {
+    id: 'ask-1',
+    question: 'Which vendor?',
+    preset: null,
+    contextId: null,
+    itemIds: [NOTE.id],
+    previousAskId: null,
+    answer: 'Contoso.',
+    citations: [],
+    creditsUsed: 1,
+    createdAt: NOTE.createdAt,
+  };
+  const { askBodies } = await renderAsk({ askQueries: [askQuery] });
+  await pressButton('History');
+  await userEvent.press(await screen.findByText('Which vendor?'));
+  await screen.findByRole('button', { name: 'Copy' });
+
+  await sendQuestion('Why?');
+
+  await waitFor(() =>
+    expect(askBodies).toMatchObject([{ itemIds: [NOTE.id], previousAskId: 'ask-1' }]),
+  );
 });
 
 test('a preset can be sent without a question', async () => {

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { formatISO } from 'date-fns';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { AskQuery, Preset } from '../../../common/api/types';
@@ -44,18 +44,20 @@ export function AskScreen({ navigation, route }: AskScreenProps): ReactElement {
   const [text, setText] = useState('');
   const [preset, setPreset] = useState<Preset | null>(null);
   const [contextId, setContextId] = useState<string | null>(null);
+  const [reopenedItemId, setReopenedItemId] = useState<string | undefined>();
   const [openSheet, setOpenSheet] = useState<'history' | 'scope' | null>(null);
   const [previewRequest, setPreviewRequest] = useState<QuestionRequest | null>(null);
   const [isConsentDismissed, setIsConsentDismissed] = useState(false);
 
-  const itemId = route.params?.itemId;
-  const scope = useAskScope(itemId, contextId);
-  const [previousItemId, setPreviousItemId] = useState(itemId);
-  if (itemId !== previousItemId) {
-    setPreviousItemId(itemId);
+  const routeItemId = route.params?.itemId;
+  const [previousRouteItemId, setPreviousRouteItemId] = useState(routeItemId);
+  if (routeItemId !== previousRouteItemId) {
+    setPreviousRouteItemId(routeItemId);
     // "Ask about this" starts its own conversation.
-    if (itemId) conversation.clearExchanges();
+    if (routeItemId) conversation.clearExchanges();
   }
+  const itemId = routeItemId ?? reopenedItemId;
+  const scope = useAskScope(itemId, contextId);
 
   const hasConsent = account.data?.aiConsent === true;
   const hasExchanges = conversation.exchanges.length > 0;
@@ -88,6 +90,7 @@ export function AskScreen({ navigation, route }: AskScreenProps): ReactElement {
 
   function selectScope(selectedContextId: string | null): void {
     navigation.setParams({ itemId: undefined });
+    setReopenedItemId(undefined);
     setContextId(selectedContextId);
   }
 
@@ -95,6 +98,7 @@ export function AskScreen({ navigation, route }: AskScreenProps): ReactElement {
     setOpenSheet(null);
     setPreset(null);
     selectScope(askQuery.contextId);
+    setReopenedItemId(askQuery.itemIds?.[0]);
     conversation
       .openStoredAnswer(askQuery.id)
       .catch(() => showSnackbar('This answer could not be opened.'));
@@ -156,13 +160,15 @@ export function AskScreen({ navigation, route }: AskScreenProps): ReactElement {
     }
     if (!hasConsent) {
       return (
-        <EmptyState
-          icon="sparkles-outline"
-          title="AI features are off"
-          message="Nothing goes to an AI provider. Turn them on to get answers and drafts from your library. Earlier answers stay in History."
-        >
-          {turnOnButton}
-        </EmptyState>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.scrollContent}>
+          <EmptyState
+            icon="sparkles-outline"
+            title="AI features are off"
+            message="Nothing goes to an AI provider. Turn them on to get answers and drafts from your library. Earlier answers stay in History."
+          >
+            {turnOnButton}
+          </EmptyState>
+        </ScrollView>
       );
     }
     return (
@@ -214,6 +220,7 @@ export function AskScreen({ navigation, route }: AskScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
