@@ -5,14 +5,26 @@ import json
 import re
 import threading
 from collections.abc import AsyncGenerator, Sequence
+from typing import Any, NamedTuple
 
 from carrel.ask.language_model import LanguageModelError, Message
 
 MAX_QUOTATION_COUNT = 3
+# The fraction of the best sentence's matching terms that another sentence must exceed.
+MIN_RELATIVE_MATCH = 0.5
 MIN_TERM_LENGTH = 4
 TERM_PREFIX_LENGTH = 5
 RESUME_POLL_SECONDS = 0.005
 SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])\s+|\n+")
+# A source's own footnote marks would be read as citations.
+INLINE_SYNTAX = re.compile(r"[*`]| ?\[\d+\]")
+
+
+class Quotation(NamedTuple):
+    sentence: str
+    source_number: int
+    is_statement: bool
+    match_count: int
 
 
 class QuotingLanguageModel:
@@ -65,21 +77,37 @@ def compose_answer(request_json: str) -> str:
         return " ".join(split_sentences(request["transcript"])[:MAX_QUOTATION_COUNT])
 
     question_terms = extract_terms(request["question"])
-    scored_lines = []
-    for source in request["sources"]:
-        sentences = split_sentences(source["text"]) or [source["title"]]
-        sentence = max(sentences, key=lambda text: len(extract_terms(text) & question_terms))
-        is_statement = " " in sentence and not sentence.endswith("?")
-        match_count = len(extract_terms(f"{source['title']} {sentence}") & question_terms)
-        scored_lines.append(((is_statement, match_count), f"- {sentence} [{source['number']}]"))
+    quotations = [select_quotation(source, question_terms) for source in request["sources"]]
     # The sort is stable, so equal scores keep the order of retrieval.
-    scored_lines.sort(key=lambda scored_line: scored_line[0], reverse=True)
-    lines = [line for _, line in scored_lines[:MAX_QUOTATION_COUNT]]
+    best, *others = sorted(
+        quotations, key=lambda entry: (entry.is_statement, entry.match_count), reverse=True
+    )
+    close_quotations = [
+        quotation
+        for quotation in others
+        if quotation.is_statement == best.is_statement
+        and (best.match_count == 0 or quotation.match_count > best.match_count * MIN_RELATIVE_MATCH)
+    ]
+    lines = [
+        f"- {quotation.sentence} [{quotation.source_number}]"
+        for quotation in [best, *close_quotations][:MAX_QUOTATION_COUNT]
+    ]
     return "Here is what your library says:\n\n" + "\n".join(lines)
 
 
+def select_quotation(source: dict[str, Any], question_terms: set[str]) -> Quotation:
+    sentences = split_sentences(source["text"]) or [source["title"]]
+    sentence = max(sentences, key=lambda text: len(extract_terms(text) & question_terms))
+    return Quotation(
+        sentence=sentence,
+        source_number=source["number"],
+        is_statement=" " in sentence and not sentence.endswith("?"),
+        match_count=len(extract_terms(f"{source['title']} {sentence}") & question_terms),
+    )
+
+
 def split_sentences(text: str) -> list[str]:
-    parts = (part.strip("#>-| ") for part in SENTENCE_BOUNDARY.split(re.sub(r"[*`]", "", text)))
+    parts = (part.strip("#>-| ") for part in SENTENCE_BOUNDARY.split(INLINE_SYNTAX.sub("", text)))
     return [part for part in parts if part]
 
 
