@@ -21,6 +21,8 @@ const config: ExpoConfig = {
     supportsTablet: true,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
+    // Without it iOS reports English, the app's only language, as the locale to transcribe.
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: bundleIdentifier,

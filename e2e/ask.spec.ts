@@ -207,3 +207,17 @@ test('"Ask about this" answers from that item alone', async ({ createAccount, op
   await expect(page.getByRole('button', { name: /^1 Ideas You/ })).toBeVisible();
   await expect(getVisibleText(page, /Contoso/)).toHaveCount(0);
 });
+
+test('dictation continues the typed question, and ends after a silence', async ({
+  createAccount,
+  openApp,
+}) => {
+  const page = await openApp(await createAccount({ aiConsent: true }));
+  await openTab(page, 'Ask');
+  await getQuestionField(page).fill('For the pilot:');
+
+  await pressButton(page, 'Dictate');
+
+  await expect(getQuestionField(page)).toHaveValue('For the pilot: Which vendors did I shortlist?');
+  await expect(page.getByRole('button', { name: 'Dictate', exact: true })).toBeVisible();
+});

@@ -21,7 +21,9 @@ void SplashScreen.preventAutoHideAsync();
 function AppContent(): ReactElement {
   const { credentials } = useAuth();
   useShareCollector();
-  useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
   return credentials ? (
     <SignedInApp key={credentials.token} credentials={credentials} />
   ) : (

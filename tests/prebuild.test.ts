@@ -83,3 +83,9 @@ test('iOS asks for neither Face ID nor background audio', () => {
     /NSFaceIDUsageDescription|UIBackgroundModes/,
   );
 });
+
+test('iOS reports the device’s language to the app', () => {
+  expect(readProjectFile('ios/Carrel/Info.plist')).toMatch(
+    /<key>CFBundleAllowMixedLocalizations<\/key>\s*<true\/>/,
+  );
+});

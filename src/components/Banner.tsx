@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -10,15 +11,29 @@ interface BannerProps {
   icon: IconName;
   message: string;
   isError?: boolean;
+  /** Has the screen reader speak the message on both platforms. Defaults to isError. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ icon, message, isError, action, style }: BannerProps): ReactElement {
+export function Banner({
+  icon,
+  message,
+  isError,
+  isAnnounced = isError,
+  action,
+  style,
+}: BannerProps): ReactElement {
   const styles = useStyles();
   const color = isError ? 'destructive' : 'textSecondary';
+  useAnnouncement(isAnnounced ? message : null);
   return (
-    <View role={isError ? 'alert' : 'status'} aria-live="polite" style={[styles.banner, style]}>
+    <View
+      role={isError ? 'alert' : 'status'}
+      aria-live={isAnnounced ? undefined : 'polite'}
+      style={[styles.banner, style]}
+    >
       <Icon name={icon} size={16} color={color} />
       <Text variant="preview" color={color} style={styles.message}>
         {message}

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 
 import { ErrorState } from './EmptyState';
@@ -15,6 +16,11 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   static getDerivedStateFromError(error: Error): ErrorBoundaryState {
     return { error };
+  }
+
+  override componentDidCatch(): void {
+    // After an error in the first render, nothing else hides it.
+    SplashScreen.hide();
   }
 
   override render(): ReactNode {

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { Banner } from './Banner';
@@ -10,17 +10,15 @@ const OFFLINE_TEXT = 'Offline – changes will sync';
 export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { isOffline, failure, syncNow } = useSyncStatus();
 
-  useEffect(() => {
-    if (isOffline) AccessibilityInfo.announceForAccessibility(OFFLINE_TEXT);
-  }, [isOffline]);
-
-  if (isOffline)
-    return <Banner icon="cloud-offline-outline" message={OFFLINE_TEXT} style={style} />;
+  if (isOffline) {
+    return <Banner icon="cloud-offline-outline" message={OFFLINE_TEXT} isAnnounced style={style} />;
+  }
   if (failure !== 'error') return null;
   return (
     <Banner
       icon="alert-circle-outline"
       message="Sync did not finish. Your changes are safe on this device."
+      isAnnounced
       action={{ label: 'Retry', onPress: syncNow }}
       style={style}
     />

@@ -1,24 +1,35 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useLayout } from '../hooks/useLayout';
 import { createThemedStyles, durations, radii, spacing } from '../theme';
+import { useSheetLayerProps } from './sheetStack';
 import { Text } from './Text';
 
 const ENTRANCE_DISTANCE = 240;
 const DISMISS_DRAG_DISTANCE = 80;
+/** In a shorter window, or with larger text, a fixed footer leaves no room for the content. */
+const MIN_FIXED_FOOTER_WINDOW_HEIGHT = 500;
 
 interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
-  /** Stays visible below the scrolling content, and above the keyboard. */
+  /** Stays visible below the content and above the keyboard. In a short window it scrolls too. */
   footer?: ReactNode;
 }
 
@@ -27,10 +38,16 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { hasSidebar } = useLayout();
+  const { height, fontScale } = useWindowDimensions();
+  const isFooterFixed = height / fontScale >= MIN_FIXED_FOOTER_WINDOW_HEIGHT;
+  const isCentered = hasSidebar && isFooterFixed;
+  const layerProps = useSheetLayerProps();
   const offset = useSharedValue(ENTRANCE_DISTANCE);
   useBackHandler(onClose);
+  useAnnouncement(title);
 
   useEffect(() => {
+    // The Portal mounts its children after this effect, so an autoFocus field keeps its keyboard.
     Keyboard.dismiss();
     offset.set(withTiming(0, { duration: durations.sheet }));
   }, [offset]);
@@ -48,6 +65,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
   return (
     <Portal>
       <View
+        {...layerProps}
         role="dialog"
         aria-modal
         aria-label={title}
@@ -58,7 +76,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
-          style={[styles.frame, hasSidebar && styles.centeredFrame, { marginTop: insets.top }]}
+          style={[styles.frame, isCentered && styles.centeredFrame, { marginTop: insets.top }]}
         >
           <Pressable
             role="button"
@@ -69,14 +87,20 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
           <Animated.View
             style={[
               styles.panel,
-              hasSidebar ? styles.centeredPanel : { paddingBottom: insets.bottom + spacing.md },
+              isCentered ? styles.centeredPanel : { paddingBottom: insets.bottom + spacing.md },
               panelPosition,
             ]}
           >
             <GestureDetector gesture={dragGesture}>
               <View style={styles.header}>
-                {!hasSidebar && <View style={styles.handle} />}
-                <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+                {!isCentered && <View style={styles.handle} />}
+                <Text
+                  role="heading"
+                  variant="title"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.5}
+                  style={styles.title}
+                >
                   {title}
                 </Text>
               </View>
@@ -87,8 +111,9 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
               contentContainerStyle={styles.content}
             >
               {children}
+              {footer && !isFooterFixed && <View style={styles.scrollingFooter}>{footer}</View>}
             </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footer && isFooterFixed && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
       </View>
@@ -120,5 +145,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   title: { marginTop: spacing.lg },
   content: { paddingHorizontal: spacing.xl, gap: spacing.md },
+  scrollingFooter: { gap: spacing.sm },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg, gap: spacing.sm },
 }));

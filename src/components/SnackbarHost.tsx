@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { hideSnackbar, useSnackbarStore } from '../stores/snackbarStore';
@@ -7,9 +8,12 @@ import { fonts, radii, sizes } from '../theme';
 
 const DURATION_MS = 3_000;
 const DURATION_WITH_ACTION_MS = 7_000;
+/** Clears the tab bar and the footers of detail screens. */
+const BOTTOM_OFFSET = 64;
 
 export function SnackbarHost(): ReactElement | null {
   const snackbar = useSnackbarStore((state) => state.snackbar);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 
   useEffect(() => {
     if (snackbar) AccessibilityInfo.announceForAccessibility(snackbar.message);
@@ -27,7 +31,7 @@ export function SnackbarHost(): ReactElement | null {
       duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       action={snackbar.action && { ...snackbar.action, labelStyle: styles.actionLabel }}
       onDismiss={() => hideSnackbar(snackbar.id)}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, { bottom: BOTTOM_OFFSET + keyboardHeight }]}
       style={styles.snackbar}
     >
       {snackbar.message}
@@ -36,8 +40,7 @@ export function SnackbarHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  // Clears the tab bar and the footers of detail screens.
-  wrapper: { bottom: 64, alignItems: 'center', paddingHorizontal: 16 },
+  wrapper: { alignItems: 'center', paddingHorizontal: 16 },
   snackbar: { width: '100%', maxWidth: sizes.formColumn, borderRadius: radii.card },
   actionLabel: { fontFamily: fonts.bold },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '../hooks/useLayout';
 import { sizes, spacing } from '../theme';
 import { Text } from './Text';
 
@@ -15,8 +16,11 @@ interface TabScreenProps {
 /** The frame of a tab: a large title with actions, above the content. */
 export function TabScreen({ title, actions, children }: TabScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const paddingTop = Math.max(insets.top, spacing.sm);
+  // The bottom bar covers the bottom inset, and the sidebar does not.
+  const paddingBottom = useLayout().hasSidebar ? insets.bottom : 0;
   return (
-    <View style={[styles.screen, { paddingTop: Math.max(insets.top, spacing.sm) }]}>
+    <View style={[styles.screen, { paddingTop, paddingBottom }]}>
       <View style={styles.header}>
         <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.5}>
           {title}

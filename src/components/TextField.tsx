@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, fonts, radii, sizes, spacing, useTheme } from '../theme';
 import { Text } from './Text';
 
@@ -40,6 +41,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.container}>
       {!isLabelHidden && (

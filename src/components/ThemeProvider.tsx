@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -14,7 +15,7 @@ const paperThemes = { light: createPaperTheme(themes.light), dark: createPaperTh
 /** Renders nothing until the fonts and the preference are loaded, so no wrong theme flashes. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement | null {
   const { device } = useServices();
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
   const { themePreference } = useThemePreference();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const chosenScheme = themePreference === 'system' ? null : themePreference;

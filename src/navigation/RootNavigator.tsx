@@ -1,6 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { NewSessionScreen } from '../screens/session/NewSessionScreen';
@@ -14,12 +16,16 @@ const Stack = createStackNavigator<RootParamList>();
 
 export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const insets = useSafeAreaInsets();
   return (
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
-        cardStyle: { flex: 1 },
+        // In landscape the notch and Android's navigation bar are at the sides.
+        cardStyle: { flex: 1, paddingLeft: insets.left, paddingRight: insets.right },
         animation: isMotionReduced ? 'none' : undefined,
+        // By default, turning the animation off also turns off swiping back.
+        gestureEnabled: Platform.OS === 'ios',
       }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />

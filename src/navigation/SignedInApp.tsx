@@ -1,9 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { ErrorState } from '../components/EmptyState';
+import { useScreenLayerProps } from '../components/sheetStack';
 import { SnackbarHost } from '../components/SnackbarHost';
 import { SignOutContext, useOpenLibrary } from '../hooks/auth/useOpenLibrary';
 import { useReceiptRetry } from '../hooks/billing/useReceiptRetry';
@@ -17,6 +19,15 @@ import { useTheme } from '../theme';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { RootNavigator } from './RootNavigator';
 
+function ScreenLayer({ children }: { children: ReactNode }): ReactElement {
+  const layerProps = useScreenLayerProps();
+  return (
+    <View {...layerProps} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
 function LibraryApp({ token }: { token: string }): ReactElement {
   const theme = useTheme();
   useSyncTriggers(token);
@@ -25,7 +36,9 @@ function LibraryApp({ token }: { token: string }): ReactElement {
   return (
     <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>
       <Portal.Host>
-        <RootNavigator />
+        <ScreenLayer>
+          <RootNavigator />
+        </ScreenLayer>
         <ShareSheet />
       </Portal.Host>
       <SnackbarHost />

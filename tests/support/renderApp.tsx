@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { AxiosError, type AxiosAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
 
@@ -106,4 +106,8 @@ export async function renderApp(options: RenderOptions = {}) {
     ? screen.findByRole('tab', { name: 'Library' })
     : screen.findByRole('img', { name: 'Carrel' }));
   return { services, requests };
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
 }

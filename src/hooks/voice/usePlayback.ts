@@ -31,7 +31,9 @@ export function usePlayback(noteId: string): PlaybackControls {
   const rate = RATES[rateIndex] ?? 1;
 
   useEffect(() => () => playback?.close(), [playback]);
-  useEffect(() => playback?.setRate(rate), [playback, rate]);
+  useEffect(() => {
+    playback?.setRate(rate);
+  }, [playback, rate]);
   useEffect(() => () => openingRef.current?.abort(), []);
 
   function handleStatus(status: PlaybackStatus): void {

@@ -1,4 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
@@ -40,6 +41,9 @@ export function Composer({
     onText: (dictatedText) => onChangeText(`${typedTextRef.current} ${dictatedText}`.trim()),
   });
 
+  // The Ask tab stays mounted behind other screens, where it must not keep the microphone.
+  useFocusEffect(useCallback(() => dictation.stop, [dictation.stop]));
+
   function startDictation(): void {
     typedTextRef.current = text.trim();
     dictation.start();
@@ -62,6 +66,7 @@ export function Composer({
         <Banner
           icon="mic-off-outline"
           message={dictation.problem.message}
+          isAnnounced
           action={
             dictation.problem.canOpenSettings
               ? { label: 'Open Settings', onPress: dictation.openSettings }

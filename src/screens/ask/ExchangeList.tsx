@@ -1,6 +1,5 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import {
-  AccessibilityInfo,
   ScrollView,
   StyleSheet,
   View,
@@ -13,6 +12,7 @@ import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { UserBubble } from '../../components/UserBubble';
 import type { Exchange } from '../../hooks/ask/useConversation';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { Answer } from './Answer';
 import { ExchangeNotice } from './ExchangeNotice';
@@ -40,10 +40,8 @@ export function ExchangeList({
   const lastExchange = exchanges.at(-1);
   const status = lastExchange?.status;
 
-  useEffect(() => {
-    if (status === 'streaming') AccessibilityInfo.announceForAccessibility('Writing the answer');
-    if (status === 'answered') AccessibilityInfo.announceForAccessibility('The answer is ready');
-  }, [status]);
+  useAnnouncement(status === 'streaming' ? 'Writing the answer' : null);
+  useAnnouncement(status === 'answered' ? 'The answer is ready' : null);
 
   function trackPosition({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;

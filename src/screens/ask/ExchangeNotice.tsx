@@ -7,6 +7,7 @@ import { Chip } from '../../components/Chip';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { Exchange } from '../../hooks/ask/useConversation';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRootNavigation } from '../../navigation/detailNavigation';
 import { spacing } from '../../theme';
 import { getErrorText } from '../../utils/errorText';
@@ -90,6 +91,7 @@ export function ExchangeNotice({
 }: ExchangeNoticeProps): ReactElement {
   const navigation = useRootNavigation();
   const { icon, title, message, actions } = getNotice(exchange);
+  useAnnouncement(title);
   return (
     <Card style={styles.card}>
       <View role="alert" style={styles.row}>

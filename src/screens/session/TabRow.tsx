@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Tab } from '../../../common/api/types';
@@ -18,7 +19,8 @@ interface TabRowProps {
 export function TabRow({ tab, highlights, onRemove }: TabRowProps): ReactElement {
   const styles = useStyles();
   const { openUrl, copyText } = useDeviceActions();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // The list reuses this row for another tab, which an open menu would then act on.
+  const [isMenuOpen, setIsMenuOpen] = useRecyclingState(false, [tab.url]);
 
   return (
     <View style={styles.row}>

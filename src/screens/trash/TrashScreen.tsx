@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { addDays, differenceInDays } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TRASH_RETENTION_DAYS } from '../../../common/limits';
 import { formatCount } from '../../../common/text';
@@ -32,6 +33,7 @@ function formatDaysLeft(deletedAt: string | null): string {
 }
 
 export function TrashScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
   const trash = useTrash();
   const { data: contexts } = useContexts();
   const actions = useLibraryActions();
@@ -90,7 +92,7 @@ export function TrashScreen(): ReactElement {
           onEndReached={() =>
             trash.hasNextPage && !trash.isFetchingNextPage && trash.fetchNextPage()
           }
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
         />
       )}
       {openSheet?.kind === 'menu' && (
@@ -145,7 +147,7 @@ export function TrashScreen(): ReactElement {
 const styles = StyleSheet.create({
   emptyButton: { marginRight: spacing.md },
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  content: { paddingHorizontal: spacing.lg },
   fill: { flex: 1 },
   card: { marginBottom: spacing.sm },
 });

@@ -5,7 +5,7 @@ import type { VoiceNote } from '../../../common/api/types';
 import { Banner } from '../../components/Banner';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useLocalAudio } from '../../hooks/voice/useLocalAudio';
+import { useLocalAudio, type LocalAudio } from '../../hooks/voice/useLocalAudio';
 import { usePendingUpload } from '../../hooks/voice/useUploads';
 import { showError } from '../../stores/snackbarStore';
 import { spacing } from '../../theme';
@@ -35,7 +35,7 @@ export function AudioSection({ note }: AudioSectionProps): ReactElement {
   );
 }
 
-function getMissingAudioText(note: VoiceNote, state: string | undefined): string {
+function getMissingAudioText(note: VoiceNote, state: LocalAudio['state'] | undefined): string {
   if (state === 'unfinished') {
     return 'The audio is on this device, but is not ready to play. Free some storage, then reopen Carrel.';
   }

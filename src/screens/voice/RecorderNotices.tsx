@@ -69,6 +69,7 @@ export function RecorderNotices({ session }: RecorderNoticesProps): ReactElement
         <Banner
           icon="text-outline"
           message={PROBLEM_TEXT[problem]}
+          isAnnounced
           action={problemActions[problem]}
         />
       )}
@@ -76,6 +77,7 @@ export function RecorderNotices({ session }: RecorderNoticesProps): ReactElement
         <Banner
           icon="information-circle-outline"
           message={NOTICE_TEXT[notice]}
+          isAnnounced
           action={notice === 'microphoneDenied' ? settingsAction : undefined}
         />
       )}

@@ -1,11 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createScriptedVoiceServices } from '../../../dev/voice/scriptedVoiceServices';
-import { renderApp } from '../../../tests/support/renderApp';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton, renderApp } from '../../../tests/support/renderApp';
 
 /** Reports no level and no words, so the screen changes only when the test acts. */
 function startSilentCapture() {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ContextChip } from '../../components/ContextChip';
-import { DetailScreen } from '../../components/DetailScreen';
+import { DetailScreen, DetailScrollView } from '../../components/DetailScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
@@ -52,14 +52,16 @@ export function RecorderScreen(props: RootParamList['Recorder']): ReactElement {
   if (noteId === null && notice === 'microphoneDenied') {
     return (
       <DetailScreen isModal>
-        <EmptyState
-          icon="mic-off-outline"
-          title="Carrel can’t hear you"
-          message="To record voice notes, allow Carrel to use the microphone in Settings."
-        >
-          <Button label="Open Settings" onPress={openSettings} />
-          <Button label="Try again" variant="text" onPress={() => session.record()} />
-        </EmptyState>
+        <DetailScrollView>
+          <EmptyState
+            icon="mic-off-outline"
+            title="Carrel can’t hear you"
+            message="To record voice notes, allow Carrel to use the microphone in Settings."
+          >
+            <Button label="Open Settings" onPress={openSettings} />
+            <Button label="Try again" variant="text" onPress={() => session.record()} />
+          </EmptyState>
+        </DetailScrollView>
       </DetailScreen>
     );
   }

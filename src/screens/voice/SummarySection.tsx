@@ -7,6 +7,7 @@ import { ScrollToViewContext } from '../../components/DetailScreen';
 import { Markdown } from '../../components/markdown/Markdown';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Summariser } from '../../hooks/useSummarise';
 import { useRootNavigation } from '../../navigation/detailNavigation';
 import type { PassageTarget } from '../../navigation/routes';
@@ -40,6 +41,9 @@ export function SummarySection({
     onPress: () => navigation.navigate('Paywall', { reason: 'credits' }),
   };
 
+  useAnnouncement(isStreaming ? 'Writing the summary' : null);
+  useAnnouncement(!isStreaming && text !== '' ? 'The summary is ready' : null);
+
   const scrollToView = use(ScrollToViewContext);
   const contentRef = useRef<View>(null);
   // Summarise can be pressed far down a long transcript.
@@ -61,7 +65,7 @@ export function SummarySection({
           />
         )}
         {(summary !== '' || isStreaming) && (
-          <View aria-live="polite" aria-busy={isStreaming} style={styles.summary}>
+          <View aria-busy={isStreaming} style={styles.summary}>
             {summary === '' ? (
               <Text variant="reading" color="textSecondary">
                 Reading the transcript…

@@ -1,11 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildVoiceNote } from '../../../tests/support/records';
-import { renderApp } from '../../../tests/support/renderApp';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton, renderApp } from '../../../tests/support/renderApp';
 
 async function openVoiceNote({ account = {}, ...fields } = {}) {
   const note = buildVoiceNote({

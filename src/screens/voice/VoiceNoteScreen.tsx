@@ -87,7 +87,7 @@ export function VoiceNoteScreen({ item, passage }: ItemScreenProps<'voice'>): Re
         <AudioSection note={item} />
         <SummarySection storedSummary={item.summary} summariser={summariser} passage={passage} />
         <View style={styles.transcriptHeading}>
-          <SectionHeading>Transcript</SectionHeading>
+          <SectionHeading style={styles.transcriptLabel}>Transcript</SectionHeading>
           <IconButton
             icon="pencil-outline"
             label="Edit transcript"
@@ -129,7 +129,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
     marginRight: -spacing.md,
   },
+  transcriptLabel: { paddingTop: spacing.sm },
 });
