@@ -74,7 +74,8 @@ def compose_answer(request_json: str) -> str:
     """Answer a request in the JSON form of carrel.ask.prompts."""
     request = json.loads(request_json)
     if "transcript" in request:
-        return " ".join(split_sentences(request["transcript"])[:MAX_QUOTATION_COUNT])
+        sentences = split_sentences(request["transcript"])[:MAX_QUOTATION_COUNT]
+        return request["earlierSummary"] or " ".join(sentences)
 
     question_terms = extract_terms(request["question"])
     quotations = [select_quotation(source, question_terms) for source in request["sources"]]

@@ -1,4 +1,4 @@
-"""Runs a model call apart from its HTTP connection, and charges for it only once it is stored."""
+"""Runs model calls apart from their HTTP connection, and charges only once they succeed."""
 
 import asyncio
 import logging
@@ -31,6 +31,7 @@ from carrel.schemas import UNSTORABLE_CHARACTERS
 logger = logging.getLogger(__name__)
 
 CREDITS_PER_GENERATION = 1
+# Applies to each model call of a job.
 GENERATION_TIMEOUT = timedelta(minutes=3)
 # An answer can be saved as a note.
 MAX_ANSWER_LENGTH = MAX_NOTE_BODY_LENGTH
@@ -55,6 +56,12 @@ class StoreText(Protocol):
         ...
 
 
+class BuildMessages(Protocol):
+    def __call__(self, db_session: Session, *, user: User, previous_text: str) -> Sequence[Message]:
+        """Return the next prompt under the lock on user, or raise if it may no longer be sent."""
+        ...
+
+
 @dataclass(frozen=True)
 class GenerationJob:
     reservation: CreditReservation
@@ -62,6 +69,8 @@ class GenerationJob:
     messages: Sequence[Message]
     source_count: int
     store_text: StoreText
+    # Each adds a model call after the first. Only the last call's text is streamed and stored.
+    continuations: Sequence[BuildMessages] = ()
 
 
 def require_language_model(language_model: LanguageModel | None) -> LanguageModel:
@@ -85,16 +94,17 @@ class GenerationRunner:
 
     async def _run_job(self, job: GenerationJob, emit_event: Callable[[StreamEvent], None]) -> None:
         ask_id = job.reservation.id
-        renewal = asyncio.create_task(self._keep_reserved(job.reservation))
+        renewal = asyncio.create_task(self._renew_periodically(job.reservation))
         try:
-            generated = await self._generate_text(job, emit_event)
+            messages = await self._build_final_messages(job)
+            generated = await self._generate_text(job, messages, emit_event)
             citations = await asyncio.to_thread(self._store_and_charge, job, generated)
         # An exception that left this task would cancel every other job in task_group.
         except Exception as error:
             # Only Carrel's own messages are known to hold no content.
             reason = str(error) if isinstance(error, CarrelError) else None
             logger.exception("Generation failed", extra={"ask_id": ask_id, "reason": reason})
-            await asyncio.to_thread(self._release_credit, job.reservation)
+            await asyncio.to_thread(self._release_reservation, job.reservation)
             emit_event(ErrorEvent(code=get_error_code(error)))
             return
         finally:
@@ -103,14 +113,32 @@ class GenerationRunner:
             emit_event(citation)
         emit_event(DoneEvent(ask_id=ask_id, credits_used=CREDITS_PER_GENERATION))
 
+    async def _build_final_messages(self, job: GenerationJob) -> Sequence[Message]:
+        """Run every model call of job but the last, and return the last one's prompt."""
+        messages = job.messages
+        for continuation in job.continuations:
+            generated = await self._generate_text(job, messages, emit_event=lambda _: None)
+            messages = await asyncio.to_thread(self._build_messages, job, continuation, generated)
+        return messages
+
+    def _build_messages(
+        self, job: GenerationJob, continuation: BuildMessages, generated: GeneratedText
+    ) -> Sequence[Message]:
+        with self.session_factory.begin() as db_session:
+            user = lock_user(db_session, user_id=job.reservation.user_id)
+            return continuation(db_session, user=user, previous_text=generated.text)
+
     async def _generate_text(
-        self, job: GenerationJob, emit_event: Callable[[StreamEvent], None]
+        self,
+        job: GenerationJob,
+        messages: Sequence[Message],
+        emit_event: Callable[[StreamEvent], None],
     ) -> GeneratedText:
         rewriter = MarkRewriter(source_count=job.source_count)
         text = ""
         try:
             async with asyncio.timeout(self.timeout.total_seconds()):
-                async for token in stream_tokens(job, rewriter):
+                async for token in stream_tokens(job.language_model, messages, rewriter):
                     if token:
                         text += token
                         emit_event(TokenEvent(text=token))
@@ -130,19 +158,19 @@ class GenerationRunner:
             notify_change(db_session, user_id=user.id)
             return citations
 
-    async def _keep_reserved(self, reservation: CreditReservation) -> None:
+    async def _renew_periodically(self, reservation: CreditReservation) -> None:
         while True:
             await asyncio.sleep(self.renewal_interval.total_seconds())
-            await asyncio.to_thread(self._renew_credit, reservation)
+            await asyncio.to_thread(self._renew_reservation, reservation)
 
-    def _renew_credit(self, reservation: CreditReservation) -> None:
+    def _renew_reservation(self, reservation: CreditReservation) -> None:
         try:
             with self.session_factory.begin() as db_session:
                 renew_reservation(db_session, reservation=reservation)
         except SQLAlchemyError:
             logger.exception("Reservation was not renewed", extra={"ask_id": reservation.id})
 
-    def _release_credit(self, reservation: CreditReservation) -> None:
+    def _release_reservation(self, reservation: CreditReservation) -> None:
         try:
             with self.session_factory.begin() as db_session:
                 release_reservation(db_session, reservation=reservation)
@@ -156,9 +184,11 @@ def get_error_code(error: Exception) -> str:
     return UnavailableError.code if isinstance(error, DATABASE_OUTAGE_ERRORS) else "server_error"
 
 
-async def stream_tokens(job: GenerationJob, rewriter: MarkRewriter) -> AsyncIterator[str]:
+async def stream_tokens(
+    language_model: LanguageModel, messages: Sequence[Message], rewriter: MarkRewriter
+) -> AsyncIterator[str]:
     received_length = 0
-    async with aclosing(job.language_model.stream_answer(job.messages)) as chunks:
+    async with aclosing(language_model.stream_answer(messages)) as chunks:
         async for chunk in chunks:
             received_length += len(chunk)
             if received_length > MAX_ANSWER_LENGTH:

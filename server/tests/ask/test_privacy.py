@@ -22,16 +22,18 @@ from tests.support.library import (
 SECRET = "The rate is zebrafish."
 
 
-def hide_in_trash(client, item):
-    delete_item(client, item)
-
-
-def hide_in_excluded_context(client, item):
+def move_to_excluded_context(client, item):
     update_record(client, item, context_id=create_context(client, is_excluded_from_ai=True)["id"])
 
 
-each_way_of_hiding = pytest.mark.parametrize("hide_item", [hide_in_trash, hide_in_excluded_context])
-each_kind_of_request = pytest.mark.parametrize(
+def withdraw_consent(client, _item):
+    update_account(client, ai_consent=False)
+
+
+parametrize_hide_item = pytest.mark.parametrize(
+    "hide_item", [delete_item, move_to_excluded_context]
+)
+parametrize_request_fields = pytest.mark.parametrize(
     "fields",
     [{"question": "rate"}, {"question": "", "preset": "summary"}],
     ids=["question", "preset"],
@@ -69,8 +71,8 @@ def test_withdrawing_consent_keeps_stored_answers(client):
     assert len(pull(client)["askQueries"]) == 1
 
 
-@each_way_of_hiding
-@each_kind_of_request
+@parametrize_hide_item
+@parametrize_request_fields
 def test_hidden_item_does_not_reach_the_model(client, language_model, hide_item, fields):
     create_note(client, body="The rate is 950.")
     hide_item(client, create_note(client, body=SECRET))
@@ -80,14 +82,14 @@ def test_hidden_item_does_not_reach_the_model(client, language_model, hide_item,
     assert "zebrafish" not in get_last_prompt(language_model)
 
 
-@each_way_of_hiding
+@parametrize_hide_item
 def test_hidden_item_is_not_listed_as_a_source(client, hide_item):
     hide_item(client, create_note(client, body=SECRET))
 
     assert list_sources(client, "rate") == []
 
 
-@each_way_of_hiding
+@parametrize_hide_item
 def test_asking_about_a_hidden_item_calls_no_model(client, language_model, hide_item):
     note = create_note(client, body=SECRET)
     hide_item(client, note)
@@ -99,7 +101,7 @@ def test_asking_about_a_hidden_item_calls_no_model(client, language_model, hide_
 
 @pytest.mark.parametrize(
     ("hide_item", "expected_code"),
-    [(hide_in_trash, "not_found"), (hide_in_excluded_context, "excluded_from_ai")],
+    [(delete_item, "not_found"), (move_to_excluded_context, "excluded_from_ai")],
 )
 def test_hidden_voice_note_is_not_summarised(client, language_model, hide_item, expected_code):
     voice_note = create_voice_note(client, transcript=SECRET)
@@ -107,6 +109,20 @@ def test_hidden_voice_note_is_not_summarised(client, language_model, hide_item, 
 
     assert post_summarise(client, voice_note).json()["code"] == expected_code
     assert language_model.requests == []
+
+
+@pytest.mark.parametrize("hide_item", [delete_item, move_to_excluded_context, withdraw_consent])
+def test_long_summary_sends_no_further_part_once_it_is_forbidden(
+    client, language_model, hide_item, start_held_request
+):
+    voice_note = create_voice_note(client, transcript="Filler text here. " * 1_000 + SECRET)
+    response = start_held_request(voice_note, send=post_summarise)
+
+    hide_item(client, voice_note)
+    language_model.resume()
+    response.result()
+
+    assert "zebrafish" not in get_last_prompt(language_model)
 
 
 def test_item_whose_context_has_not_synced_is_not_listed_as_a_source(client):
@@ -124,7 +140,7 @@ def test_asking_in_an_excluded_context_calls_no_model(client, language_model):
     assert language_model.requests == []
 
 
-@each_way_of_hiding
+@parametrize_hide_item
 def test_follow_up_omits_every_answer_that_drew_on_a_hidden_item(client, language_model, hide_item):
     secret_note = create_note(client, body=SECRET)
     create_note(client, body="The lease ends in May.")
@@ -143,7 +159,7 @@ def test_follow_up_omits_every_answer_that_drew_on_a_hidden_item(client, languag
     assert "zebrafish" not in get_last_prompt(language_model)
 
 
-@each_kind_of_request
+@parametrize_request_fields
 def test_a2_other_context_does_not_reach_the_model(client, language_model, fields):
     context = create_context(client)
     create_note(client, body="rate 1,200", context_id=context["id"])
@@ -166,7 +182,7 @@ def test_follow_up_in_a_context_omits_an_answer_from_outside_it(client, language
     assert "zebrafish" not in get_last_prompt(language_model)
 
 
-@each_kind_of_request
+@parametrize_request_fields
 def test_another_users_text_does_not_reach_the_model(client, other_client, language_model, fields):
     note = create_note(client, body="The rate is 950.")
     create_note(other_client, id=note["id"], body=SECRET)
