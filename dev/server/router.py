@@ -57,6 +57,8 @@ class IdentityTokenResponse(ApiModel):
 class ModelBehaviour(ApiModel):
     fail_after_token_count: NonNegativeInt | None = None
     hang_after_token_count: NonNegativeInt | None = None
+    # Replaces every later answer, until the process ends.
+    answer: str | None = None
 
 
 def apply_account_changes(user: User, changes: AccountChanges) -> None:
@@ -93,6 +95,8 @@ def create_dev_router(
     @router.put("/model-behaviour", status_code=204)
     def set_model_behaviour(body: ModelBehaviour) -> None:
         language_model.resume()
+        if body.answer is not None:
+            language_model.answer_with(body.answer)
         if body.fail_after_token_count is not None:
             language_model.fail_after(token_count=body.fail_after_token_count)
         if body.hang_after_token_count is not None:

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, func, select, update
+from sqlalchemy import ColumnElement, and_, delete, func, select, text, update
 from sqlalchemy.orm import Session
 
 from carrel.accounts.credits import NoCreditsError, count_credits
@@ -24,15 +24,16 @@ class AnswerInProgressError(CarrelError):
 
 
 def reserve_credit(db_session: Session, *, user: User, ask_id: UUID) -> CreditReservation:
-    """Reserve one of user's unreserved credits. The caller holds the lock on user."""
-    db_session.execute(
-        delete(CreditReservation).where(
-            CreditReservation.user_id == user.id, CreditReservation.expires_at <= CURRENT_TIME
-        )
+    """Reserve one of user's unreserved credits. The caller holds the lock on user.
+
+    The transaction must write nothing else, because its commit does not wait for a disk flush.
+    If a database crash loses the reservation, its generation fails without a charge.
+    """
+    reserved_ids = set(
+        db_session.scalars(select(CreditReservation.id).where(CreditReservation.user_id == user.id))
     )
-    reserved_ids = db_session.scalars(
-        select(CreditReservation.id).where(CreditReservation.user_id == user.id)
-    ).all()
+    if reserved_ids:
+        reserved_ids -= delete_expired_reservations(db_session, user_id=user.id)
     if ask_id in reserved_ids:
         raise AnswerInProgressError(f"askId={ask_id} is being answered")
     if count_credits(user) <= len(reserved_ids):
@@ -42,7 +43,17 @@ def reserve_credit(db_session: Session, *, user: User, ask_id: UUID) -> CreditRe
     )
     db_session.add(reservation)
     db_session.flush()
+    db_session.execute(text("SET LOCAL synchronous_commit = off"))
     return reservation
+
+
+def delete_expired_reservations(db_session: Session, *, user_id: UUID) -> set[UUID]:
+    deleted_ids = db_session.scalars(
+        delete(CreditReservation)
+        .where(CreditReservation.user_id == user_id, CreditReservation.expires_at <= CURRENT_TIME)
+        .returning(CreditReservation.id)
+    )
+    return set(deleted_ids)
 
 
 def build_reservation_filter(reservation: CreditReservation) -> ColumnElement[bool]:
