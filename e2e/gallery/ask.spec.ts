@@ -58,7 +58,7 @@ test('ask: answers', async ({ createAccount, devApi, openApp }) => {
   const page = await openApp(account);
   await openTab(page, 'Ask');
 
-  await devApi.setModelBehaviour({ hangAfterTokenCount: 18 });
+  await devApi.setModelBehaviour({ hangAfterTokenCount: 10 });
   await sendQuestion(page, QUESTION);
   await expect(getVisibleText(page, 'Writing…')).toBeVisible();
   await captureState(page, 'ask', 'streaming');
@@ -78,8 +78,9 @@ test('ask: answers', async ({ createAccount, devApi, openApp }) => {
   await captureState(page, 'ask', 'delete');
   await pressButton(page, 'Cancel');
 
-  const { data } = await account.api.post('/ask/sources', { question: QUESTION });
-  await pushContents(account.api, [{ kind: 'deleteItem', itemId: data.sources[0].itemId }]);
+  const { data } = await account.api.get('/sync/pull?since=0');
+  const [{ itemId }] = data.askQueries[0].citations;
+  await pushContents(account.api, [{ kind: 'deleteItem', itemId }]);
   await pressButton(page, /^Which vendors/);
   await expect(getVisibleText(page, 'Source deleted').first()).toBeVisible();
   await captureState(page, 'ask', 'source-deleted');
