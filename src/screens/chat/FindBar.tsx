@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useAllTurns } from '../../hooks/useWholeChat';
@@ -32,7 +34,9 @@ export function FindBar({ itemId, onFind, onClose }: FindBarProps): ReactElement
   const matchCount = matchingTurns.length;
   const matchIndex = stepCount % matchCount;
   const turnId = matchingTurns[matchIndex]?.id;
-  useBackHandler(onClose);
+  const matchText = matchCount > 0 ? `Message ${matchIndex + 1} of ${matchCount}` : 'No matches';
+  useAnnouncement(query === '' ? null : matchText);
+  useBackHandler(onClose, useIsFocused());
 
   useEffect(() => {
     if (turnId) onFind({ turnId, highlights: [query] });
@@ -52,14 +56,8 @@ export function FindBar({ itemId, onFind, onClose }: FindBarProps): ReactElement
       />
       {query !== '' && (
         <View style={styles.steps}>
-          <Text
-            role="status"
-            aria-live="polite"
-            variant="preview"
-            color="textSecondary"
-            style={styles.count}
-          >
-            {matchCount > 0 ? `Message ${matchIndex + 1} of ${matchCount}` : 'No matches'}
+          <Text role="status" variant="preview" color="textSecondary" style={styles.count}>
+            {matchText}
           </Text>
           <IconButton
             icon="chevron-up"

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Turn } from '../../../common/api/types';
 import { ErrorState } from '../../components/EmptyState';
@@ -24,6 +25,7 @@ interface TurnListProps {
 
 export function TurnList({ itemId, assistantName, header, target }: TurnListProps): ReactElement {
   const turns = useChatTurns(itemId, target?.turnId);
+  const insets = useSafeAreaInsets();
   const list = useRef<FlashListRef<Turn>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   // How far into its turn the passage starts; a turn can be many screens long.
@@ -88,11 +90,11 @@ export function TurnList({ itemId, assistantName, header, target }: TurnListProp
       onEndReachedThreshold={2}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  content: { paddingHorizontal: spacing.lg },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -39,7 +40,8 @@ export function LibraryScreen(): ReactElement {
   const isEmpty = items.data?.length === 0;
   const isLoading = items.isPending || (isEmpty && !isFirstSyncComplete && failure === null);
   const clearSelection = (): void => setSelectedIds([]);
-  useBackHandler(clearSelection, isSelecting);
+  const isFocused = useIsFocused();
+  useBackHandler(clearSelection, isSelecting && isFocused);
 
   function renderContent(): ReactElement {
     if (items.error) return <ErrorState error={items.error} onRetry={items.refetch} />;

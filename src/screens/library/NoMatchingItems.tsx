@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import type { ItemType } from '../../../common/api/types';
 import { Button } from '../../components/Button';
@@ -16,16 +17,18 @@ const HINTS: Record<ItemType, string> = {
 
 export function NoMatchingItems({ type }: { type: ItemType | null }): ReactElement {
   return (
-    <EmptyState
-      icon="funnel-outline"
-      title={type ? `No ${ITEM_TYPE_NAMES[type].toLowerCase()}s here yet` : 'Nothing here yet'}
-      message={type ? HINTS[type] : 'Tap + to add to this context, or move items into it.'}
-    >
-      <Button
-        label="Show everything"
-        variant="outline"
-        onPress={() => setLibraryFilter({ type: null, contextId: null })}
-      />
-    </EmptyState>
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      <EmptyState
+        icon="funnel-outline"
+        title={type ? `No ${ITEM_TYPE_NAMES[type].toLowerCase()}s here yet` : 'Nothing here yet'}
+        message={type ? HINTS[type] : 'Tap + to add to this context, or move items into it.'}
+      >
+        <Button
+          label="Show everything"
+          variant="outline"
+          onPress={() => setLibraryFilter({ type: null, contextId: null })}
+        />
+      </EmptyState>
+    </ScrollView>
   );
 }

@@ -10,6 +10,7 @@ import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useProducts, usePurchases } from '../../hooks/billing/usePurchases';
 import { useAccount } from '../../hooks/useAccount';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGoBack } from '../../navigation/detailNavigation';
 import type { RootParamList } from '../../navigation/routes';
 import type { ProductId } from '../../services/billing';
@@ -39,6 +40,7 @@ function PurchaseNotice({ purchases }: { purchases: Purchases }): ReactElement |
     return (
       <Banner
         icon="time-outline"
+        isAnnounced
         message="Your purchase is safe. It will be added as soon as Carrel can be reached."
       />
     );
@@ -47,18 +49,27 @@ function PurchaseNotice({ purchases }: { purchases: Purchases }): ReactElement |
     return (
       <Banner
         icon="time-outline"
+        isAnnounced
         message="The store is waiting for approval. Your purchase will be added after that."
       />
     );
   }
   if (outcome === 'nothingToRestore') {
     return (
-      <Banner icon="information-circle-outline" message="The store has no purchases to restore." />
+      <Banner
+        icon="information-circle-outline"
+        isAnnounced
+        message="The store has no purchases to restore."
+      />
     );
   }
   if (request === 'restore' && outcome === 'paid') {
     return (
-      <Banner icon="information-circle-outline" message="The store has no active subscription." />
+      <Banner
+        icon="information-circle-outline"
+        isAnnounced
+        message="The store has no active subscription."
+      />
     );
   }
   return null;
@@ -66,11 +77,13 @@ function PurchaseNotice({ purchases }: { purchases: Purchases }): ReactElement |
 
 function PurchaseSuccess({ isCreditPack }: { isCreditPack: boolean }): ReactElement {
   const goBack = useGoBack();
+  const title = isCreditPack ? '100 credits added' : 'Welcome to Pro';
+  useAnnouncement(title);
   return (
     <DetailScreen isModal footer={<Button label="Done" onPress={goBack} style={styles.footer} />}>
       <EmptyState
         icon="checkmark-circle-outline"
-        title={isCreditPack ? '100 credits added' : 'Welcome to Pro'}
+        title={title}
         message={
           isCreditPack
             ? 'They are ready to use, and never expire.'
