@@ -128,7 +128,7 @@ export function ConflictScreen({ conflictCopyId }: DetailParamList['Conflict']):
         <Text variant="secondary" color="textSecondary">
           {original
             ? `“${getItemTitle(original)}” was edited on two devices. The lines that differ are marked, and a version that you do not keep goes to Trash.`
-            : 'This edit arrived after its item was deleted, so it was kept as a note.'}
+            : 'Its other version was deleted, so this text was kept as a note.'}
         </Text>
         {original && (
           <VersionCard

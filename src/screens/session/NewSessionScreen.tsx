@@ -4,7 +4,12 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { MAX_SESSION_NOTE_LENGTH, MAX_TAB_COUNT, MAX_TITLE_LENGTH } from '../../../common/limits';
+import {
+  MAX_SESSION_NOTE_LENGTH,
+  MAX_TAB_COUNT,
+  MAX_TITLE_LENGTH,
+  MAX_URL_LENGTH,
+} from '../../../common/limits';
 import { formatCount } from '../../../common/text';
 import { Button } from '../../components/Button';
 import { ContextChip } from '../../components/ContextChip';
@@ -22,7 +27,7 @@ import type { RootParamList } from '../../navigation/routes';
 import { showError } from '../../stores/snackbarStore';
 import { spacing } from '../../theme';
 import { getLimitText } from '../../utils/errorText';
-import { findLinks, summariseHosts } from '../../utils/links';
+import { findLinks, hasOversizedUrl, summariseHosts } from '../../utils/links';
 import { createTextSchema } from '../../utils/validation';
 
 const PREVIEW_LINK_COUNT = 20;
@@ -30,6 +35,9 @@ const PREVIEW_LINK_COUNT = 20;
 const schema = z.object({
   text: z.string().superRefine((text, context) => {
     const linkCount = findLinks(text).length;
+    if (hasOversizedUrl(text)) {
+      context.addIssue(getLimitText(MAX_URL_LENGTH, 'characters in a link'));
+    }
     if (linkCount === 0) context.addIssue('Paste at least one web link.');
     if (linkCount > MAX_TAB_COUNT) context.addIssue(getLimitText(MAX_TAB_COUNT, 'links'));
   }),

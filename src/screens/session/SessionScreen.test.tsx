@@ -1,32 +1,29 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { renderApp } from '../../../tests/support/renderApp';
-
-async function press(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { MAX_URL_LENGTH } from '../../../common/limits';
+import { pressButton, renderApp } from '../../../tests/support/renderApp';
 
 async function openNewSession() {
   const app = await renderApp();
-  await press('Add');
-  await press('New session from links');
+  await pressButton('Add');
+  await pressButton('New session from links');
   await userEvent.paste(
     await screen.findByLabelText('Links'),
     'https://a.example/1 | First\n[Second](https://b.example/2)',
   );
-  await press('Save 2 tabs');
+  await pressButton('Save 2 tabs');
   await userEvent.press(await screen.findByText('a.example and 1 more site'));
   return app;
 }
 
 test('Restore continues with the next tab after it is closed', async () => {
   const { services } = await openNewSession();
-  await press('Restore 2 tabs');
-  await press('Open tab 1 of 2');
-  await press('Dismiss');
+  await pressButton('Restore 2 tabs');
+  await pressButton('Open tab 1 of 2');
+  await pressButton('Dismiss');
 
-  await press('Restore 2 tabs');
-  await press('Open tab 2 of 2');
+  await pressButton('Restore 2 tabs');
+  await pressButton('Open tab 2 of 2');
 
   await screen.findByText('Session restored');
   expect(jest.mocked(services.device.openUrl).mock.calls).toEqual([
@@ -35,13 +32,26 @@ test('Restore continues with the next tab after it is closed', async () => {
   ]);
 });
 
-test('Undo brings back a removed tab', async () => {
+test('Undo puts a removed tab back at its index', async () => {
   await openNewSession();
-  await press('Options for First');
-  await press('Remove tab');
+  await pressButton('Options for First');
+  await pressButton('Remove tab');
   await screen.findByRole('button', { name: 'Restore 1 tab' });
 
-  await press('Undo');
+  await pressButton('Undo');
 
-  expect(await screen.findByRole('button', { name: 'Restore 2 tabs' })).toBeOnTheScreen();
+  await pressButton('Restore 2 tabs');
+  expect(await screen.findByText('First')).toBeOnTheScreen();
+});
+
+test('a link above the length limit is refused', async () => {
+  await renderApp();
+  await pressButton('Add');
+  await pressButton('New session from links');
+  const text = `https://a.example/1 https://b.example/${'x'.repeat(MAX_URL_LENGTH)}`;
+  await userEvent.paste(await screen.findByLabelText('Links'), text);
+
+  await pressButton('Save 1 tab');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/characters in a link/);
 });

@@ -51,7 +51,10 @@ export function SessionScreen({ item, passage }: ItemScreenProps<'session'>): Re
   const tabCount = formatCount(item.tabs.length, 'tab');
 
   function removeTab(tab: Tab): void {
-    const undo = { label: 'Undo', onPress: () => actions.addTabs(item.id, [tab]).catch(showError) };
+    const undo = {
+      label: 'Undo',
+      onPress: () => actions.restoreTab(item.id, tab).catch(showError),
+    };
     actions.removeTab(item.id, tab.url).then(() => showSnackbar('Tab removed', undo), showError);
   }
 
