@@ -11,7 +11,10 @@ from Stemmer import Stemmer
 MAX_TERM_LENGTH = 64
 # A word with more parts is a hash or encoded data, whose parts mean nothing.
 MAX_PART_COUNT = 10
+# Together these bound the memory of the chunk cache.
+MAX_CACHED_CHUNK_COUNT = 100_000
 MAX_CACHED_CHUNK_LENGTH = 40
+MAX_CACHED_TOKEN_COUNT = 3
 
 UNSPACED = (
     r"[[\p{L}\p{Nl}]&&[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{Hangul}"
@@ -114,13 +117,17 @@ def analyze_chunk(chunk: str) -> tuple[Token, ...]:
     return tuple(token for token in tokens if all(token.terms))
 
 
-analyze_short_chunk = lru_cache(maxsize=100_000)(analyze_chunk)
+@lru_cache(maxsize=MAX_CACHED_CHUNK_COUNT)
+def get_cached_tokens(chunk: str) -> tuple[Token, ...] | None:
+    """Return the tokens of chunk, or None if they are too many to keep."""
+    tokens = analyze_chunk(chunk)
+    return tokens if len(tokens) <= MAX_CACHED_TOKEN_COUNT else None
 
 
 def tokenize_chunk(chunk: str) -> tuple[Token, ...]:
     """Tokenize a string without whitespace. Offsets are relative to chunk."""
-    is_short = len(chunk) <= MAX_CACHED_CHUNK_LENGTH
-    return analyze_short_chunk(chunk) if is_short else analyze_chunk(chunk)
+    tokens = get_cached_tokens(chunk) if len(chunk) <= MAX_CACHED_CHUNK_LENGTH else None
+    return analyze_chunk(chunk) if tokens is None else tokens
 
 
 def tokenize_text(text: str) -> list[Token]:
