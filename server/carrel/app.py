@@ -24,6 +24,7 @@ from carrel.schemas import ErrorBody
 from carrel.search.router import router as search_router
 from carrel.services import Services
 from carrel.settings import Settings
+from carrel.sync.router import push_router
 from carrel.sync.router import router as sync_router
 
 ROUTERS = (
@@ -36,6 +37,7 @@ ROUTERS = (
     media_router,
     purge_router,
     search_router,
+    push_router,
     sync_router,
 )
 

@@ -43,7 +43,9 @@ async def provide_large_push_semaphore(app: FastAPI) -> AsyncIterator[None]:
 
 
 router = APIRouter(prefix="/sync", tags=["sync"], lifespan=provide_change_streams)
-push_router = APIRouter(route_class=PushRoute, lifespan=provide_large_push_semaphore)
+push_router = APIRouter(
+    prefix="/sync", tags=["sync"], route_class=PushRoute, lifespan=provide_large_push_semaphore
+)
 
 
 @push_router.post(
@@ -73,9 +75,6 @@ def push_mutations(
     is_limited = bool(get_rejected_item_ids(outcomes))
     status_code = status.HTTP_402_PAYMENT_REQUIRED if is_limited else status.HTTP_200_OK
     return Response(content, status_code, media_type="application/json")
-
-
-router.include_router(push_router)
 
 
 @router.get("/pull", response_model=PullResponse)
