@@ -183,7 +183,7 @@ test('C4: after a prompt is edited, the active branch is stored', async ({
   account,
   extension,
 }) => {
-  const chat = { ...PRICING_CHAT, messages: ['budget 50k', 'Plan for 50k'] };
+  const chat = { ...PRICING_CHAT, messages: ['A two-day trip', 'Plan for two days'] };
   const { page, served } = await openChat(extension, 'chatgpt', chat);
   await expectChatTexts(account, chat.messages);
 
@@ -192,12 +192,12 @@ test('C4: after a prompt is edited, the active branch is stored', async ({
     current_node: 'e2',
     update_time: START_TIME + 600,
   };
-  edited.mapping.e1 = buildChatGptNode('e1', 'root', 'user', 'budget 80k');
-  edited.mapping.e2 = buildChatGptNode('e2', 'e1', 'assistant', 'Plan for 80k');
+  edited.mapping.e1 = buildChatGptNode('e1', 'root', 'user', 'A five-day trip');
+  edited.mapping.e2 = buildChatGptNode('e2', 'e1', 'assistant', 'Plan for five days');
   served.endpoint = createChatGptEndpoint(() => edited);
-  await showMessages(page, renderMessages('chatgpt', ['budget 80k', 'Plan for 80k']));
+  await showMessages(page, renderMessages('chatgpt', ['A five-day trip', 'Plan for five days']));
 
-  await expectChatTexts(account, ['budget 80k', 'Plan for 80k']);
+  await expectChatTexts(account, ['A five-day trip', 'Plan for five days']);
 });
 
 test('C5: source 1 of each answer links to its own URL', async ({ account, extension }) => {

@@ -1,13 +1,12 @@
 import { MAX_CHAT_BYTES, MAX_TURN_COUNT } from '../../common/limits';
-import { countBytes, truncateText } from '../../common/text';
+import { countBytes } from '../../common/text';
 import { SITE_READERS } from '../sites';
-import { createChat, formatTitle } from '../sites/chat';
+import { createChat, formatPromptAsTitle, formatTitle } from '../sites/chat';
 import type { Conversation } from '../sites/types';
 import type { ImportEntry, ImportFormat, ParseOptions, SkipReason } from './types';
 
 export type ChatFormat = Exclude<ImportFormat, 'bookmarks' | 'onetab'>;
 
-const PROMPT_TITLE_LENGTH = 80;
 const ATTACHMENT_LINE = /^\[Attachment: .*\]$/gm;
 
 export function createSkippedEntry(
@@ -28,9 +27,7 @@ function findSkipReason({ conversationId, isTemporary, turns }: Conversation): S
 
 function createPromptTitle({ turns }: Conversation): string {
   const markdown = turns.find(({ role }) => role === 'user')?.markdown ?? '';
-  const prompt = formatTitle(markdown.replace(ATTACHMENT_LINE, ''));
-  const title = truncateText(prompt, PROMPT_TITLE_LENGTH);
-  return title === prompt ? title : `${title.trimEnd()}…`;
+  return formatPromptAsTitle(markdown.replace(ATTACHMENT_LINE, ''));
 }
 
 export function createChatEntry(

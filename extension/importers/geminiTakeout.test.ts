@@ -42,6 +42,31 @@ test("a file's own word for a prompt tells prompts from other activity", async (
   expect(await readTexts(activities)).toEqual([['Hinweis: kurz', 'Gern', 'Danke']]);
 });
 
+test('in a language whose prefix has no colon, a prompt keeps its text before a colon', async () => {
+  const activities = [
+    createActivity('Kysyit Kiitos', '10:01', '<p>Ole hyvä</p>'),
+    createActivity('Kysyit Käännä: heron', '10:00', '<p>Haikara</p>'),
+  ];
+
+  expect((await readTexts(activities))[0][0]).toBe('Kysyit Käännä: heron');
+});
+
+test('a prompt that branched a chat loses only its prefix', async () => {
+  const activities = [createActivity('Branched Translate: heron', '10:00', '<p>Reiher</p>')];
+
+  expect(await readTexts(activities)).toEqual([['Translate: heron', 'Reiher']]);
+});
+
+test('HTML: attached files become placeholders', async () => {
+  const html = renderActivity(
+    'Prompted&nbsp;Compare<br>Attached 2 files.<br>- <a href="a-1.pdf">a.pdf</a><br>- <a href="b-1.pdf">b.pdf</a><br>1 Mar 2026, 10:00:00 GMT<br>',
+  );
+
+  expect(await readTexts(html)).toEqual([
+    ['[Attachment: a.pdf]\n\n[Attachment: b.pdf]\n\nCompare'],
+  ]);
+});
+
 test('HTML: a prompt keeps its lines, including one that holds a date', async () => {
   const html = renderActivity(
     'Prompted&nbsp;Explain &lt;b&gt;<br>2025-01-02 03:04:05 failed<br>1 Mar 2026, 10:00:00 GMT<br><p>It is a <code>tag</code></p>',

@@ -29,9 +29,9 @@ interface Exchange extends Activity {
 const MAX_PAUSE_MS = 30 * 60 * 1000;
 const ACTIVITY_URL = 'https://myactivity.google.com/product/gemini';
 const GEMINI_PRODUCT = /gemini|bard/i;
-const ENGLISH_PREFIX = 'Prompted';
+const ENGLISH_PREFIXES = ['Prompted', 'Branched'];
 /** Other languages end the prefix with a colon, and the HTML file with a no-break space. */
-const PREFIX = /^(Prompted)\s+|^([^:：\u00a0\n]{1,40}?)(?:\s?:\s+|：\s*|\u00a0)/;
+const PREFIX = /^(Prompted|Branched):?\s+|^([^:：\u00a0\n]{1,40}?)(?:\s?:\s+|：\s*|\u00a0)/;
 
 export function parseJsonActivity(record: unknown): Activity | null {
   if (getValue(record, 'header') === undefined || getValue(record, 'time') === undefined)
@@ -57,14 +57,25 @@ function getPrefix({ title }: Activity): string {
   return match?.[1] ?? match?.[2] ?? '';
 }
 
-function createExchange(activity: Activity): Exchange {
+/**
+ * The answered records reveal a file's word for "Prompted". If most have no prefix that PREFIX
+ * finds, the language writes none, and a match is the start of a prompt such as "Fix this: …".
+ */
+function findPromptPrefixes(activities: Activity[]): Set<string> {
+  const answered = activities.filter(({ answerHtml }) => answerHtml !== '');
+  const prefixes = answered.map(getPrefix).filter((prefix) => prefix !== '');
+  const hasPrefixes = prefixes.length > answered.length / 2;
+  return new Set([...ENGLISH_PREFIXES, ...(hasPrefixes ? prefixes : [])]);
+}
+
+function createExchange(activity: Activity, hasPromptPrefix: boolean): Exchange {
   const address = activity.urls
     .filter((url) => URL.canParse(url))
     .map((url) => findConversation(new URL(url)))
     .find((candidate) => candidate?.site === 'gemini');
   return {
     ...activity,
-    prompt: activity.title.replace(PREFIX, ''),
+    prompt: hasPromptPrefix ? activity.title.replace(PREFIX, '') : activity.title,
     conversationId: address?.conversationId ?? null,
   };
 }
@@ -119,17 +130,16 @@ export function* createTakeoutEntries(
   if (activities.length > 0 && geminiActivities.length === 0)
     throw new ImportError('takeoutWithoutActivity');
 
-  // The answered records reveal this file's word for "Prompted", in any language.
-  const answered = geminiActivities.filter(({ answerHtml }) => answerHtml !== '');
-  const promptPrefixes = new Set([
-    ENGLISH_PREFIX,
-    ...answered.map(getPrefix).filter((prefix) => prefix !== ''),
-  ]);
+  const promptPrefixes = findPromptPrefixes(geminiActivities);
   const exchanges: Exchange[] = [];
   for (const activity of activities) {
-    const isPrompt = activity.answerHtml !== '' || promptPrefixes.has(getPrefix(activity));
-    if (isPrompt && GEMINI_PRODUCT.test(activity.product)) exchanges.push(createExchange(activity));
-    else yield createSkippedEntry('gemini', 'notChat', activity.title);
+    const hasPromptPrefix = promptPrefixes.has(getPrefix(activity));
+    const isPrompt = hasPromptPrefix || activity.answerHtml !== '';
+    if (isPrompt && GEMINI_PRODUCT.test(activity.product)) {
+      exchanges.push(createExchange(activity, hasPromptPrefix));
+    } else {
+      yield createSkippedEntry('gemini', 'notChat', activity.title);
+    }
   }
 
   for (const [conversationId, group] of groupExchanges(exchanges)) {

@@ -42,7 +42,11 @@ function parseRecord(record: unknown, options: ParseOptions): ImportEntry {
     const messages = getValue(record, key);
     return typeof messages === 'object' && messages !== null;
   });
-  if (format) return createChatEntry(format.site, format.parseConversation(record), options);
+  // DeepSeek's export, which is not supported, has a `mapping` too.
+  const isDeepSeekRecord = getValue(record, 'inserted_at') !== undefined;
+  if (format && !isDeepSeekRecord) {
+    return createChatEntry(format.site, format.parseConversation(record), options);
+  }
   const label =
     getString(record, 'title') || getString(record, 'name') || getString(record, 'context_title');
   return createSkippedEntry(null, 'malformed', label);

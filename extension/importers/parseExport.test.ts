@@ -199,3 +199,9 @@ test("Claude's manifest gets a message that names the file to download", async (
 
   expect(getImportErrorText(error)).toContain('download conversations-007.zip from');
 });
+
+test("DeepSeek's export is not taken for ChatGPT's", async () => {
+  const record = { id: 'd1', inserted_at: '2026-03-01T10:00:00Z', mapping: {} };
+
+  await expect(parse([record])).rejects.toMatchObject({ code: 'unrecognized' });
+});

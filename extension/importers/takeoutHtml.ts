@@ -11,6 +11,8 @@ type HtmlElement = NonNullable<ReturnType<typeof DomUtils.findOne>>;
 type HtmlNode = HtmlElement['children'][number];
 
 const BLOCK_TAG = /^(?:p|div|pre|ul|ol|table|blockquote|h\d|hr)$/;
+/** Ends a prompt: this line, then one "- name" line per file. */
+const ATTACHMENT_LIST = /\nAttached \d+ files?\.((?:\n-\s.*)+)$/;
 
 function hasClass(element: HtmlElement, className: string): boolean {
   return element.attribs.class?.split(/\s+/).includes(className) ?? false;
@@ -50,18 +52,20 @@ function parseActivity(cell: HtmlElement): Activity {
   const dateIndex = lines.findLastIndex(({ text }) => isTakeoutDate(text.trim()));
   const promptLines = dateIndex < 0 ? lines : lines.slice(0, dateIndex);
   const answerNodes = nodes.slice(lines.at(dateIndex)?.endIndex);
+  const prompt = promptLines
+    .map(({ text }) => text)
+    .join('\n')
+    .trim();
+  const attachmentLines = ATTACHMENT_LIST.exec(prompt)?.[1]?.trim().split('\n') ?? [];
   return {
     product: header ? DomUtils.textContent(header) : '',
-    title: promptLines
-      .map(({ text }) => text)
-      .join('\n')
-      .trim(),
+    title: prompt.replace(ATTACHMENT_LIST, ''),
     time: parseTakeoutDate(lines[dateIndex]?.text ?? ''),
     answerHtml:
       DomUtils.textContent(answerNodes).trim() === ''
         ? ''
         : DomUtils.getOuterHTML(answerNodes, { encodeEntities: 'utf8' }),
-    fileNames: [],
+    fileNames: attachmentLines.map((line) => line.replace(/^-\s+/, '')),
     urls: DomUtils.getElementsByTagName('a', details).map((link) => link.attribs.href ?? ''),
   };
 }

@@ -7,6 +7,7 @@ import { collapseWhitespace } from './markdown';
 import type { Conversation } from './types';
 
 const CONTROL_CHARACTER = /\p{Cc}/gu;
+const MAX_PROMPT_TITLE_LENGTH = 80;
 
 interface ChatOptions {
   site: ChatSite;
@@ -21,6 +22,12 @@ export function formatTitle(text: string): string {
     collapseWhitespace(text.replace(CONTROL_CHARACTER, ' ')),
     MAX_TITLE_LENGTH,
   ).trimEnd();
+}
+
+export function formatPromptAsTitle(prompt: string): string {
+  const fullTitle = formatTitle(prompt);
+  const title = truncateText(fullTitle, MAX_PROMPT_TITLE_LENGTH);
+  return title === fullTitle ? title : `${title.trimEnd()}…`;
 }
 
 /** The sites write the user as "human" or "user", in either case. */

@@ -23,12 +23,12 @@ function parseMessages(...messages) {
 
 function createEditedConversation(currentNode) {
   const mapping = {
-    old: buildChatGptNode('old', null, 'user', 'budget 50k', { create_time: 1 }),
-    oldAnswer: buildChatGptNode('oldAnswer', 'old', 'assistant', 'Plan for 50k', {
+    old: buildChatGptNode('old', null, 'user', 'A two-day trip', { create_time: 1 }),
+    oldAnswer: buildChatGptNode('oldAnswer', 'old', 'assistant', 'Plan for two days', {
       create_time: 2,
     }),
-    new: buildChatGptNode('new', null, 'user', 'budget 80k', { create_time: 3 }),
-    newAnswer: buildChatGptNode('newAnswer', 'new', 'assistant', 'Plan for 80k', {
+    new: buildChatGptNode('new', null, 'user', 'A five-day trip', { create_time: 3 }),
+    newAnswer: buildChatGptNode('newAnswer', 'new', 'assistant', 'Plan for five days', {
       create_time: 4,
     }),
   };
@@ -47,13 +47,13 @@ test('keeps the title, the model and the times', () => {
 test('follows the branch that the user has selected, even an older one', () => {
   const { turns } = parseChatGptConversation(createEditedConversation('oldAnswer'));
 
-  expect(turns.map(({ markdown }) => markdown)).toEqual(['budget 50k', 'Plan for 50k']);
+  expect(turns.map(({ markdown }) => markdown)).toEqual(['A two-day trip', 'Plan for two days']);
 });
 
 test('follows the newest branch when current_node is unknown', () => {
   const { turns } = parseChatGptConversation(createEditedConversation('missing'));
 
-  expect(turns.map(({ markdown }) => markdown)).toEqual(['budget 80k', 'Plan for 80k']);
+  expect(turns.map(({ markdown }) => markdown)).toEqual(['A five-day trip', 'Plan for five days']);
 });
 
 test('a cycle of parent links yields each message once', () => {

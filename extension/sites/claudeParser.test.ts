@@ -19,11 +19,33 @@ const createArtifactCall = (input) => ({
   input: { id: 'a', ...input },
 });
 
-test('messages without parent links keep the order of the file', () => {
+test('messages without parent links or times keep the order of the file', () => {
   expect(parseMessages({ text: 'First', sender: 'human' }, { text: 'Second' })).toEqual([
     'First',
     'Second',
   ]);
+});
+
+test('messages without parent links are ordered by time, each prompt before its answer', () => {
+  expect(
+    parseMessages(
+      { text: 'Answer 2', created_at: '2024-06-02T00:00:00Z' },
+      { text: 'Prompt 1', sender: 'human', created_at: '2024-06-01T00:00:00Z' },
+      { text: 'Prompt 2', sender: 'human', created_at: '2024-06-02T00:00:00Z' },
+      { text: 'Answer 1', created_at: '2024-06-01T00:00:00Z' },
+    ),
+  ).toEqual(['Prompt 1', 'Answer 1', 'Prompt 2', 'Answer 2']);
+});
+
+test('alternating messages that all have the same time keep their order', () => {
+  const texts = ['Prompt 1', 'Answer 1', 'Prompt 2', 'Answer 2'];
+  const messages = texts.map((text) => ({
+    text,
+    sender: text.startsWith('Prompt') ? 'human' : 'assistant',
+    created_at: '2024-06-01T00:00:00Z',
+  }));
+
+  expect(parseMessages(...messages)).toEqual(texts);
 });
 
 test('a sender is recognised in any case', () => {

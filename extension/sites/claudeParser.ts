@@ -87,8 +87,34 @@ function formatAnswer(message: unknown, artifacts: Map<string, Artifact>): strin
   ]);
 }
 
+function isPrompt(message: unknown): boolean {
+  return parseRole(getString(message, 'sender')) === 'user';
+}
+
+/** Old exports list messages in no order, and give a prompt and its answer the same time. */
+function sortMessages(messages: unknown[]): unknown[] {
+  const datedMessages = messages.map((message) => ({
+    message,
+    time: Date.parse(getTime(message, 'created_at') ?? ''),
+  }));
+  if (datedMessages.some(({ time }) => Number.isNaN(time))) return messages;
+
+  const sorted: typeof datedMessages = [];
+  for (const current of datedMessages.sort((first, second) => first.time - second.time)) {
+    const previous = sorted.at(-1);
+    const followsItsAnswer =
+      previous?.time === current.time &&
+      isPrompt(current.message) &&
+      !isPrompt(previous.message) &&
+      !isPrompt(sorted.at(-2)?.message);
+    if (followsItsAnswer) sorted.splice(-1, 0, current);
+    else sorted.push(current);
+  }
+  return sorted.map(({ message }) => message);
+}
+
 export function parseClaudeConversation(record: unknown): Conversation {
-  const messages = getArray(record, 'chat_messages');
+  const messages = sortMessages(getArray(record, 'chat_messages'));
   const nodes = messages.map((message, index) => ({
     id: getString(message, 'uuid'),
     // Messages from before March 2026 have no parent link.
@@ -107,7 +133,7 @@ export function parseClaudeConversation(record: unknown): Conversation {
     isTemporary: getValue(record, 'is_temporary') === true,
     turns: keepVisibleTurns(
       branch.map(({ id, createdAt, message }) =>
-        parseRole(getString(message, 'sender')) === 'user'
+        isPrompt(message)
           ? {
               id,
               createdAt,

@@ -54,7 +54,10 @@ function createTurn({ id, createdAt, message }: MessageNode): Turn {
   if (parseRole(getString(message, 'sender')) === 'assistant') {
     return { id, createdAt, role: 'assistant', markdown: formatAnswer(message) };
   }
-  const files = getArray(getField(message, 'fileAttachmentsMetadata')).map((file) =>
+  const namedFiles = getArray(getField(message, 'fileAttachmentsMetadata'));
+  // An export lists only the ids of the files.
+  const fileIds = getArray(getField(message, 'fileAttachments'));
+  const files = (namedFiles.length > 0 ? namedFiles : fileIds).map((file) =>
     formatAttachment(getString(getField(file, 'fileName'))),
   );
   return {

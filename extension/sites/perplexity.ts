@@ -1,8 +1,8 @@
 import type { Turn } from '../../common/api/types';
-import { keepVisibleTurns } from './chat';
+import { formatPromptAsTitle, keepVisibleTurns } from './chat';
 import { getArray, getString, getTime, getValue } from './json';
 import { formatAttachment, formatCitation, joinBlocks, transformProse } from './markdown';
-import { requestJson } from './requests';
+import { getCookie, requestJson } from './requests';
 import type { Conversation, PageAccess, SiteReader } from './types';
 
 const CONVERSATION_PATH = /^\/(?:session|search)\/(?!new\b)([\w.%-]+)\/?$/;
@@ -58,8 +58,16 @@ function formatQuestion(entry: unknown): string {
   ]);
 }
 
+function getEntryId(entry: unknown): string {
+  return getString(entry, 'backend_uuid') || getString(entry, 'entry_uuid');
+}
+
+function isIncognito(entry: unknown): boolean {
+  return getString(entry, 'privacy_state') === 'INCOGNITO';
+}
+
 function createTurns(entry: unknown): Turn[] {
-  const id = getString(entry, 'backend_uuid') || getString(entry, 'entry_uuid');
+  const id = getEntryId(entry);
   const createdAt = getTime(entry, 'entry_created_datetime') ?? getTime(entry, 'created_at');
   return [
     { id: id && `${id}:user`, role: 'user', markdown: formatQuestion(entry), createdAt },
@@ -71,12 +79,14 @@ function createTurns(entry: unknown): Turn[] {
 export function parsePerplexityConversation(thread: unknown): Conversation {
   const entries = getArray(thread, 'entries');
   return {
-    conversationId: getString(thread, 'context_uuid'),
-    title: getString(thread, 'context_title') || getString(thread, 'title'),
+    // A thread's URL holds the id of its first entry, which differs from context_uuid.
+    conversationId: getEntryId(entries[0]) || getString(thread, 'context_uuid'),
+    // The site's title is the whole first prompt, and is sent even while full-text sync is off.
+    title: formatPromptAsTitle(getString(thread, 'context_title') || getString(thread, 'title')),
     createdAt: getTime(thread, 'created_at'),
     updatedAt: getTime(thread, 'updated_at'),
     modelLabel: getString(entries.at(-1), 'display_model'),
-    isTemporary: entries.some((entry) => getString(entry, 'privacy_state') === 'INCOGNITO'),
+    isTemporary: entries.some(isIncognito),
     turns: keepVisibleTurns(entries.flatMap(createTurns)),
   };
 }
@@ -104,16 +114,18 @@ export const perplexityReader: SiteReader = {
   getConversationUrl: (conversationId) =>
     `https://www.perplexity.ai/session/${encodeURIComponent(conversationId)}`,
 
+  isInTemporaryMode: (page) => getCookie(page, 'pplx.is-incognito') === 'true',
+
   async fetchConversation(conversationId, page) {
     const entries: unknown[] = [];
     for (let requestCount = 0; requestCount < MAX_REQUEST_COUNT; requestCount += 1) {
       const response = await requestThread(conversationId, entries.length, page);
-      const firstId = getString(response, 'entries', 0, 'backend_uuid');
+      const firstId = getEntryId(getValue(response, 'entries', 0));
       // A repeated page means that the site ignored `offset`, and the thread is incomplete.
-      if (requestCount > 0 && entries.some((entry) => getString(entry, 'backend_uuid') === firstId))
-        break;
+      if (entries.some((entry) => getEntryId(entry) === firstId)) break;
       entries.push(...getArray(response, 'entries'));
-      if (getValue(response, 'has_next_page') !== true) {
+      // If a later request for an incognito thread failed, the thread would be read off the page.
+      if (getValue(response, 'has_next_page') !== true || entries.some(isIncognito)) {
         return parsePerplexityConversation({
           ...Object(getValue(response, 'thread_metadata')),
           entries,

@@ -134,6 +134,29 @@ test('Perplexity: a thread whose paging does not advance is not stored as comple
   expect((await read('perplexity', { endpoint })).status).toBe('failed');
 });
 
+test('Perplexity: an incognito thread is recognised before its paging can fail', async () => {
+  const thread = { ...buildPerplexityThread(PRICING_CHAT), has_next_page: true };
+  thread.entries[0].privacy_state = 'INCOGNITO';
+
+  expect((await read('perplexity', { endpoint: () => thread })).status).toBe('temporary');
+});
+
+test('Perplexity: a title that repeats a long prompt is shortened', async () => {
+  const thread = buildPerplexityThread({ ...PRICING_CHAT, title: 'a'.repeat(400) });
+
+  const { chat } = await read('perplexity', { endpoint: () => thread });
+
+  expect(chat.title).toBe(`${'a'.repeat(80)}…`);
+});
+
+test('Grok: an attachment that has only an id becomes a placeholder', async () => {
+  const response = { sender: 'human', message: '', fileAttachments: ['f1'] };
+
+  expect(await readTexts('grok', { endpoint: () => ({ responses: [response] }) })).toEqual([
+    '[Attachment: unnamed file]',
+  ]);
+});
+
 test('Perplexity: markers in prose become links, and indexes in code stay', async () => {
   const thread = buildPerplexityThread({
     ...PRICING_CHAT,

@@ -50,6 +50,8 @@ export interface SiteReader {
   /** Returns null unless url shows one of the user's own, non-temporary conversations. */
   getConversationId: (url: URL) => string | null;
   getConversationUrl: (conversationId: string) => string;
+  /** For a site whose URL does not reveal a temporary chat. While true, nothing is read. */
+  isInTemporaryMode?: (page: PageAccess) => boolean;
   fetchConversation: (conversationId: string, page: PageAccess) => Promise<Conversation>;
   /** In order of preference: the first layout that yields turns is used. */
   layouts: PageLayout[];

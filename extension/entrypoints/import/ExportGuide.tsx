@@ -26,13 +26,13 @@ const GUIDES = [
     name: 'Perplexity',
     type: 'chat',
     steps:
-      'Request your data in your account settings. Import the download, or the conversations file inside it.',
+      'In All settings, open Account and choose Export my data. Import the ZIP that you receive.',
   },
   {
     name: 'Grok',
     type: 'chat',
     steps:
-      'In Settings, open Data controls and export your account data. Import the ZIP that you receive.',
+      'In Settings, open Data Controls and choose Download account data. Import the ZIP that you receive.',
   },
   {
     name: 'Browser bookmarks',
