@@ -9,12 +9,13 @@ import { ChatWatcher } from './chatWatcher';
 const STOP_BUTTON = '<form data-chatgpt-composer><button aria-label="Stop"></button></form>';
 const CONTINUED_MESSAGES = [...PRICING_CHAT.messages, 'And support?', 'Include it.'];
 
-function watchChat({ isEnabled = true } = {}) {
+function watchChat({ isEnabled = true, chatSite = 'chatgpt' } = {}) {
+  const reader = SITE_READERS[chatSite];
   const site = { response: buildChatGptConversation(PRICING_CHAT), readCount: 0 };
   const { window, getPage, requestedPaths } = createSitePage(
-    `https://chatgpt.com/c/${PRICING_CHAT.id}`,
+    reader.getConversationUrl(PRICING_CHAT.id),
     {
-      html: renderMessages('chatgpt', PRICING_CHAT.messages),
+      html: renderMessages(chatSite, PRICING_CHAT.messages),
       endpoint: createChatGptEndpoint(() => {
         site.readCount += 1;
         return site.response;
@@ -22,16 +23,15 @@ function watchChat({ isEnabled = true } = {}) {
     },
   );
   const chats = [];
-  const failures = [];
   let time = 0;
   const watcher = new ChatWatcher({
-    reader: SITE_READERS.chatgpt,
+    reader,
     getPage,
     getTime: () => time,
     target: {
       canCapture: async () => isEnabled,
       reportCapture: async ({ chat }) => void chats.push(chat),
-      reportCaptureFailure: async (failure) => void failures.push(failure),
+      reportCaptureFailure: async () => undefined,
     },
   });
 
@@ -54,7 +54,7 @@ function watchChat({ isEnabled = true } = {}) {
     site,
     watcher,
     chats,
-    failures,
+    document: window.document,
     requestedPaths,
     runFor,
     showMessages,
@@ -79,17 +79,58 @@ test('no site request is made while capture is not allowed', async () => {
   expect(requestedPaths).toEqual([]);
 });
 
-test('an answer is read when it finishes, and not while it streams', async () => {
+test('an answer is not read while it streams', async () => {
   const { chats, runFor, continueChat } = watchChat();
   await runFor(5);
 
   continueChat(STOP_BUTTON);
   await runFor(30);
-  const chatCountWhileStreaming = chats.length;
+
+  expect(chats).toHaveLength(1);
+});
+
+test('an answer is read when it finishes', async () => {
+  const { chats, runFor, continueChat } = watchChat();
+  continueChat(STOP_BUTTON);
+  await runFor(5);
+
   continueChat();
   await runFor(2);
 
-  expect([chatCountWhileStreaming, chats.at(-1).turns.length]).toEqual([1, 6]);
+  expect(chats.at(-1).turns).toHaveLength(6);
+});
+
+test('an answer that finishes after the user left is saved', async () => {
+  const { chats, runFor, showMessages, continueChat, navigate } = watchChat();
+  showMessages(PRICING_CHAT.messages, STOP_BUTTON);
+  await runFor(5);
+
+  navigate('/');
+  await runFor(30);
+  continueChat();
+  await runFor(90);
+
+  expect(chats.map(({ turns }) => turns.length)).toEqual([6]);
+});
+
+test('a partial capture is completed once the request succeeds', async () => {
+  const { site, chats, runFor } = watchChat();
+  site.response = undefined;
+  await runFor(5);
+
+  site.response = buildChatGptConversation(PRICING_CHAT);
+  await runFor(10);
+
+  expect(chats.map(({ isPartial }) => isPartial)).toEqual([true, false]);
+});
+
+test('a request that keeps failing is retried only a few times', async () => {
+  const { site, runFor } = watchChat();
+  site.response = undefined;
+
+  await runFor(300);
+
+  expect(site.readCount).toBe(5);
 });
 
 test('two minutes of scrolling cause few reads and no second report', async () => {
@@ -146,6 +187,38 @@ test('a temporary chat is not read from the page when its JSON later fails', asy
   site.response = undefined;
   showMessages(CONTINUED_MESSAGES);
   await runFor(30);
+
+  expect(chats).toEqual([]);
+});
+
+test("a temporary chat's messages are not saved under the next chat's id", async () => {
+  const { site, chats, runFor, navigate } = watchChat();
+  navigate('/?temporary-chat=true');
+  await runFor(5);
+
+  site.response = undefined;
+  navigate('/c/next');
+  await runFor(10);
+
+  expect(chats).toEqual([]);
+});
+
+test('Gemini: a chat in temporary mode is not read', async () => {
+  const { document, chats, runFor } = watchChat({ chatSite: 'gemini' });
+  document.querySelector('main').className = 'is-temporary-chat';
+
+  await runFor(10);
+
+  expect(chats).toEqual([]);
+});
+
+test('Perplexity: a thread from incognito mode stays unread after that mode ends', async () => {
+  const { document, chats, runFor } = watchChat({ chatSite: 'perplexity' });
+  document.cookie = 'pplx.is-incognito=true';
+  await runFor(10);
+
+  document.cookie = 'pplx.is-incognito=false';
+  await runFor(10);
 
   expect(chats).toEqual([]);
 });

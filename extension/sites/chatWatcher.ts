@@ -1,11 +1,13 @@
 import type { Chat, ChatSite } from '../../common/api/types';
 import { readPageState } from './pageReader';
-import { readChat } from './readChat';
+import { readChat, type ReadResult } from './readChat';
 import type { PageAccess, SiteReader } from './types';
 
 /** Between reads of one chat. It doubles while reads find nothing new, as they do on scrolling. */
 const MIN_READ_INTERVAL_MS = 3_000;
 const MAX_READ_INTERVAL_MS = 60_000;
+/** How long the site gets to finish an answer that was streaming when the user left the chat. */
+const UNFINISHED_ANSWER_DELAY_MS = 90_000;
 
 export interface CaptureTarget {
   canCapture: (request: { site: ChatSite; isUserInitiated: boolean }) => Promise<boolean>;
@@ -21,25 +23,47 @@ interface ChatWatcherOptions {
   getTime: () => number;
 }
 
-/** One stay on a conversation, from navigating to it until navigating away. */
+/** One conversation, from navigating to it until navigating away. */
 interface Visit {
   conversationId: string;
   page: PageAccess;
-  fingerprint: string | null;
+  isStreaming: boolean;
   /** The fingerprint and the page's title, at the last check and at the last read. */
   checkedVersion: string | null;
   readVersion: string | null;
-  /** The previous conversation's fingerprint. A site changes the URL before the messages. */
-  staleFingerprint: string | null;
   reportedContent: string | null;
   lastReadAt: number;
   readIntervalMs: number;
 }
 
+function createVisit(conversationId: string, page: PageAccess): Visit {
+  return {
+    conversationId,
+    page,
+    isStreaming: false,
+    checkedVersion: null,
+    readVersion: null,
+    reportedContent: null,
+    lastReadAt: -Infinity,
+    readIntervalMs: MIN_READ_INTERVAL_MS,
+  };
+}
+
+/** A failed request is retried after each 429, and otherwise until the interval is at its maximum. */
+function shouldRetry(result: ReadResult, visit: Visit): boolean {
+  if (result.retryDelayMs > 0) return true;
+  const isIncomplete =
+    result.status === 'read' ? result.chat.isPartial : result.status === 'failed';
+  return isIncomplete && visit.readIntervalMs < MAX_READ_INTERVAL_MS;
+}
+
 /** Decides when the chat on a page is read: once it is open, and whenever it has changed and settled. */
 export class ChatWatcher {
   private visit: Visit | null = null;
-  private lastCheckedVisit: Visit | null = null;
+  private readonly finalReads: { visit: Visit; dueAt: number }[] = [];
+  private fingerprint: string | null = null;
+  /** The last fingerprint before the URL changed. A site changes the URL before the messages. */
+  private staleFingerprint: string | null = null;
   private rateLimitedUntil = 0;
   private activeCaptureCount = 0;
   private readonly temporaryConversationIds = new Set<string>();
@@ -48,30 +72,22 @@ export class ChatWatcher {
 
   /** Call about once a second. */
   async checkPage(): Promise<void> {
+    const { visit, isSettled } = this.observePage();
     if (this.activeCaptureCount > 0) return;
-    const previousVisit = this.visit;
-    const visit = this.followNavigation();
-    if (previousVisit && previousVisit !== visit) return this.finishVisit(previousVisit);
-    if (!visit) return;
 
-    const { isStreaming, fingerprint } = readPageState(
-      visit.page.document,
-      this.options.reader.layouts,
-    );
-    const version = `${fingerprint}:${visit.page.title}`;
-    const isSettled = !isStreaming && version === visit.checkedVersion;
-    visit.fingerprint = fingerprint;
-    visit.checkedVersion = version;
-    this.lastCheckedVisit = visit;
-    if (isStreaming) visit.readIntervalMs = MIN_READ_INTERVAL_MS;
-
-    const isDue = this.options.getTime() >= visit.lastReadAt + visit.readIntervalMs;
-    if (isSettled && isDue && version !== visit.readVersion) await this.capture(visit, false);
+    const now = this.options.getTime();
+    const finalRead = this.finalReads.find(({ dueAt }) => dueAt <= now);
+    if (finalRead) {
+      this.finalReads.splice(this.finalReads.indexOf(finalRead), 1);
+      await this.capture(finalRead.visit, false);
+    } else if (visit && isSettled && visit.checkedVersion !== visit.readVersion) {
+      if (now >= visit.lastReadAt + visit.readIntervalMs) await this.capture(visit, false);
+    }
   }
 
   /** Saves the open chat at the user's request, also if it is unchanged or was deleted. */
   async captureNow(): Promise<void> {
-    const visit = this.followNavigation();
+    const { visit } = this.observePage();
     if (visit) await this.capture(visit, true);
   }
 
@@ -79,66 +95,76 @@ export class ChatWatcher {
     return this.options.reader.getConversationId(this.options.getPage().url);
   }
 
-  private followNavigation(): Visit | null {
-    const conversationId = this.getCurrentConversationId();
-    if (conversationId === null) {
-      this.visit = null;
-    } else if (conversationId === this.visit?.conversationId) {
-      this.visit.page = this.options.getPage();
-    } else {
-      const previous = this.lastCheckedVisit;
-      this.visit = {
-        conversationId,
-        page: this.options.getPage(),
-        fingerprint: null,
-        checkedVersion: null,
-        readVersion: null,
-        staleFingerprint:
-          previous && previous.conversationId !== conversationId ? previous.fingerprint : null,
-        reportedContent: null,
-        lastReadAt: -Infinity,
-        readIntervalMs: MIN_READ_INTERVAL_MS,
-      };
-    }
-    return this.visit;
+  /** Also runs on pages without a conversation id, whose messages can be a temporary chat's. */
+  private observePage(): { visit: Visit | null; isSettled: boolean } {
+    const page = this.options.getPage();
+    this.followNavigation(page);
+    const { isStreaming, fingerprint } = readPageState(page.document, this.options.reader.layouts);
+    this.fingerprint = fingerprint;
+    const { visit } = this;
+    if (!visit) return { visit, isSettled: false };
+
+    const version = `${fingerprint}:${page.title}`;
+    const isSettled = !isStreaming && version === visit.checkedVersion;
+    visit.page = page;
+    visit.isStreaming = isStreaming;
+    visit.checkedVersion = version;
+    if (isStreaming) visit.readIntervalMs = MIN_READ_INTERVAL_MS;
+    return { visit, isSettled };
   }
 
-  /** An answer can arrive just before the user leaves. The site's JSON still has it. */
-  private async finishVisit(visit: Visit): Promise<void> {
+  private followNavigation(page: PageAccess): void {
+    const conversationId = this.options.reader.getConversationId(page.url);
+    if (conversationId === (this.visit?.conversationId ?? null)) return;
+
+    if (this.visit) this.scheduleFinalRead(this.visit);
+    this.staleFingerprint = this.fingerprint;
+    this.visit = conversationId === null ? null : createVisit(conversationId, page);
+  }
+
+  /** An answer can arrive just before or after the user leaves. The site's JSON still has it. */
+  private scheduleFinalRead(visit: Visit): void {
     const hasUnreadChange =
       visit.readVersion !== null && visit.checkedVersion !== visit.readVersion;
-    if (hasUnreadChange) await this.capture(visit, false);
+    if (!visit.isStreaming && !hasUnreadChange) return;
+    const delayMs = visit.isStreaming ? UNFINISHED_ANSWER_DELAY_MS : 0;
+    this.finalReads.push({ visit, dueAt: this.options.getTime() + delayMs });
   }
 
   private isOnScreen(visit: Visit): boolean {
-    if (this.getCurrentConversationId() !== visit.conversationId) return false;
+    if (visit !== this.visit || this.getCurrentConversationId() !== visit.conversationId) {
+      return false;
+    }
     const { isStreaming, fingerprint } = readPageState(
       visit.page.document,
       this.options.reader.layouts,
     );
-    return !isStreaming && fingerprint !== visit.staleFingerprint;
+    return !isStreaming && fingerprint !== this.staleFingerprint;
   }
 
   private async capture(visit: Visit, isUserInitiated: boolean): Promise<void> {
     const { reader, target, getTime } = this.options;
+    if (reader.isInTemporaryMode?.(visit.page)) {
+      // The chat can stay on screen after the user leaves the mode.
+      if (this.isOnScreen(visit)) this.temporaryConversationIds.add(visit.conversationId);
+      return;
+    }
     if (this.temporaryConversationIds.has(visit.conversationId)) return;
     if (!isUserInitiated && getTime() < this.rateLimitedUntil) return;
 
     this.activeCaptureCount += 1;
     const version = visit.checkedVersion;
     try {
-      if (await target.canCapture({ site: reader.site, isUserInitiated })) {
-        await this.readAndReport(visit, isUserInitiated);
-      }
-      // After a 429 the chat stays unread, so that it is read in full once the delay has passed.
-      if (getTime() >= this.rateLimitedUntil) visit.readVersion = version;
+      const canCapture = await target.canCapture({ site: reader.site, isUserInitiated });
+      const result = canCapture ? await this.readAndReport(visit, isUserInitiated) : null;
+      if (!result || !shouldRetry(result, visit)) visit.readVersion = version;
     } finally {
       visit.lastReadAt = getTime();
       this.activeCaptureCount -= 1;
     }
   }
 
-  private async readAndReport(visit: Visit, isUserInitiated: boolean): Promise<void> {
+  private async readAndReport(visit: Visit, isUserInitiated: boolean): Promise<ReadResult> {
     const { reader, target, getTime } = this.options;
     const { conversationId, page } = visit;
     const result = await readChat({
@@ -155,7 +181,7 @@ export class ChatWatcher {
     } else if (result.status === 'read') {
       const { chat } = result;
       const content = JSON.stringify([chat.title, chat.isPartial, chat.turns]);
-      if (content === visit.reportedContent && !isUserInitiated) return;
+      if (content === visit.reportedContent && !isUserInitiated) return result;
       await target.reportCapture({ chat, isUserInitiated });
       visit.reportedContent = content;
       if (!chat.isPartial) visit.readIntervalMs = MIN_READ_INTERVAL_MS;
@@ -163,5 +189,6 @@ export class ChatWatcher {
       visit.reportedContent = null;
       await target.reportCaptureFailure({ site: reader.site, conversationId });
     }
+    return result;
   }
 }

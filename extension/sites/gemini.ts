@@ -7,6 +7,7 @@ import { requestSite } from './requests';
 import type { PageAccess, SiteReader } from './types';
 
 const CONVERSATION_PATH = /^(?:\/u\/\d+)?\/(?:app|gem\/[^/]+)\/([\da-f]+)\/?$/;
+const TEMPORARY_MODE_SELECTOR = '.is-temporary-chat, .temp-chat-on';
 const READ_CONVERSATION_RPC = 'hNvQHb';
 const EXCHANGES_PER_REQUEST = 1000;
 const MAX_REQUEST_COUNT = 10;
@@ -117,6 +118,8 @@ export const geminiReader: SiteReader = {
 
   getConversationUrl: (conversationId) =>
     `https://gemini.google.com/app/${encodeURIComponent(conversationId)}`,
+
+  isInTemporaryMode: ({ document }) => document.querySelector(TEMPORARY_MODE_SELECTOR) !== null,
 
   async fetchConversation(conversationId, page) {
     const exchanges = await fetchExchanges(conversationId, page);
