@@ -24,6 +24,9 @@ const SIMILAR_PAGES = [
   ['https://tracker.example/#/tickets/41', 'https://tracker.example/#/tickets/42'],
   ['https://wiki.example/#drafts/egret', 'https://wiki.example/#drafts/heron'],
   ['https://slides.example/deck#slide=4', 'https://slides.example/deck#slide=9'],
+  ['https://chat.example/k/#@herons', 'https://chat.example/k/#@egrets'],
+  ['https://chat.example/k/#-1207', 'https://chat.example/k/#-1208'],
+  ['https://map.example/#52.1,4.3', 'https://map.example/#48.8,2.3'],
 ];
 
 const DIFFERENT_PAGES = [

@@ -4,8 +4,8 @@ import punycode from 'punycode/punycode.js';
 import { MAX_URL_LENGTH } from './limits';
 
 const TRACKING_PARAMETER = /^utm_/i;
-/** Matches a fragment that holds application state (`#/tickets/41`, `#slide=4`), unlike an anchor. */
-const ROUTE_FRAGMENT = /[/=!?&]/;
+/** Matches a fragment that holds application state (`#/tickets/41`, `#slide=4`, `#@team`, `#-1207`). */
+const ROUTE_FRAGMENT = /[/=!?&@,]|^#-?[\d_]+$/;
 const TEXT_FRAGMENT_DIRECTIVE = /:~:.*/;
 
 /** React Native's URL leaves an international host as it is, where browsers convert it. */
