@@ -1,7 +1,6 @@
 import type { Turn } from '../../common/api/types';
-import { keepVisibleTurns } from './chat';
-import { getArray, getString, getTime, getValue, parseEmbeddedJson } from './json';
-import { formatSourceList, joinBlocks, transformProse } from './markdown';
+import { parseGeminiExchanges } from './geminiParser';
+import { getArray, getString, parseEmbeddedJson } from './json';
 import { removeSiteName } from './pageMetadata';
 import { requestSite } from './requests';
 import type { PageAccess, SiteReader } from './types';
@@ -11,7 +10,6 @@ const TEMPORARY_MODE_SELECTOR = '.is-temporary-chat, .temp-chat-on';
 const READ_CONVERSATION_RPC = 'hNvQHb';
 const EXCHANGES_PER_REQUEST = 1000;
 const MAX_REQUEST_COUNT = 10;
-const CITATION_MARKER = /\[cite_start\]| ?\[cite: [\d, ]+\]/g;
 
 /** Reads a WIZ_global_data value from the script text; page globals are in another JS world. */
 function readPageValue(document: Document, key: string): string {
@@ -78,33 +76,6 @@ async function fetchExchanges(conversationId: string, page: PageAccess): Promise
   throw new Error(`conversationId=${conversationId} has more than ${MAX_REQUEST_COUNT} pages`);
 }
 
-function formatAnswer(candidate: unknown): string {
-  const sources = getArray(candidate, 2, 1)
-    .flatMap((citation) => getArray(citation, 2))
-    .map((source) => ({ url: getString(source, 0), title: getString(source, 1) }));
-  const text = transformProse(getString(candidate, 1, 0), (prose) =>
-    prose.replace(CITATION_MARKER, ''),
-  );
-  return joinBlocks([text, formatSourceList(sources)]);
-}
-
-/**
- * An exchange is positional: [0][1] is its id, [1][2] the candidate chosen in the exchange before
- * it, [2][0][0] the prompt, [3][0] the candidate answers, [3][21] the model and [4][0] the time.
- */
-function createTurns(exchange: unknown, nextExchange: unknown): Turn[] {
-  const id = getString(exchange, 0, 1).replace(/^r_/, '');
-  const createdAt = getTime(exchange, 4, 0);
-  const candidates = getArray(exchange, 3, 0);
-  const chosenId = getValue(nextExchange, 1, 2) ?? getValue(exchange, 3, 3);
-  const answer =
-    candidates.find((candidate) => getValue(candidate, 0) === chosenId) ?? candidates[0];
-  return [
-    { id: id && `${id}:user`, role: 'user', markdown: getString(exchange, 2, 0, 0), createdAt },
-    { id: id && `${id}:assistant`, role: 'assistant', markdown: formatAnswer(answer), createdAt },
-  ];
-}
-
 function getTurnId(message: Element, role: Turn['role']): string | null {
   const exchangeId = message.closest('.conversation-container')?.id;
   return exchangeId ? `${exchangeId}:${role}` : null;
@@ -131,9 +102,7 @@ export const geminiReader: SiteReader = {
       updatedAt: null,
       modelLabel: getString(exchanges.at(-1), 3, 21),
       isTemporary: false,
-      turns: keepVisibleTurns(
-        exchanges.flatMap((exchange, index) => createTurns(exchange, exchanges[index + 1])),
-      ),
+      turns: parseGeminiExchanges(exchanges),
     };
   },
 
