@@ -96,7 +96,10 @@ test('T1: a similar page stays open, and one tap saves it', async ({
   account,
   launchExtension,
 }) => {
-  const [savedUrl, similarUrl] = ['https://crm.example/#/deal/1', 'https://crm.example/#/deal/2'];
+  const [savedUrl, similarUrl] = [
+    'https://tracker.example/#/tickets/41',
+    'https://tracker.example/#/tickets/42',
+  ];
   await pushTabSession(account.api, [savedUrl]);
   const extension = await launchExtension(account);
   await openTabs(extension, [savedUrl, similarUrl]);
@@ -108,7 +111,7 @@ test('T1: a similar page stays open, and one tap saves it', async ({
   expect(await listTabUrls(extension)).toEqual([similarUrl]);
   await pressButton(popup, /^Similar page saved/);
 
-  await expect(getTabRow(popup, 'deal/2')).toContainText('Already saved');
+  await expect(getTabRow(popup, 'tickets/42')).toContainText('Already saved');
   expect(await pullSessionUrls(account.api)).toEqual([[savedUrl, similarUrl]]);
 });
 

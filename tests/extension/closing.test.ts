@@ -120,7 +120,7 @@ test('every closed tab can be restored to the same page', async ({ browser, acco
     .tuple(
       fc.constantFrom('/aB', '/Ab', '/aB/'),
       fc.constantFrom('', '?v=x', '?v=X', '?utm_source=mail'),
-      fc.constantFrom('', '#top', '#/deal/1', '#/deal/2'),
+      fc.constantFrom('', '#top', '#/tickets/41', '#/tickets/42'),
     )
     .map((parts) => parts.join(''));
   const rounds = fc.record({

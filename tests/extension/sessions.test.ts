@@ -160,8 +160,8 @@ describe('restoring', () => {
   });
 
   test('a similar open page does not stand for the saved one', async ({ browser, account }) => {
-    const { id: itemId } = await pushTabSession(account.api, ['https://a.example/#/deal/1']);
-    browser.tabsApi.open('https://a.example/#/deal/2');
+    const { id: itemId } = await pushTabSession(account.api, ['https://a.example/#/tickets/41']);
+    browser.tabsApi.open('https://a.example/#/tickets/42');
     await browser.send('syncNow');
 
     const result = await browser.send('restoreTabSession', { itemId });
