@@ -15,9 +15,11 @@ async function createDevServices(): Promise<Services> {
   if (Platform.OS === 'web') {
     const { createBrowserServices } = await import('./browser/services');
     return { ...createBrowserServices(), billing };
+  } else {
+    // Metro drops the branch of the other platform from an export, but not code after a return.
+    const { createPhoneServices } = await import('../src/services/phoneServices');
+    return { ...createPhoneServices(), billing };
   }
-  const { createPhoneServices } = await import('../src/services/phoneServices');
-  return { ...createPhoneServices(), billing };
 }
 
 const servicesPromise = createDevServices();

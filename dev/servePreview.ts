@@ -14,4 +14,4 @@ function runExpo(...expoArguments: string[]): void {
 
 copySqliteAssets();
 runExpo('export', '--platform', 'web', '--output-dir', 'dist', './dev');
-runExpo('serve', './dev', '--port', port);
+runExpo('serve', './dev/dist', '--port', port);
