@@ -99,6 +99,29 @@ test('selected items move to a context together', async ({ openApp, createAccoun
     .toEqual([context.id, context.id]);
 });
 
+test('Select all moves every item without a context', async ({ openApp, createAccount }) => {
+  const account = await createAccount();
+  const thesis = await pushContext(account.api, 'Thesis');
+  const hiring = await pushContext(account.api, 'Hiring');
+  const unsortedNotes = Array.from({ length: 60 }, () => buildNote());
+  await pushItems(account.api, [...unsortedNotes, buildNote({ contextId: hiring.id })]);
+  const page = await openApp(account);
+  await pressButton(page, 'Context: All contexts');
+  await page.getByRole('radio', { name: 'No context' }).click();
+
+  await pressButton(page, 'Select items');
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Move selected items');
+  await page.getByRole('radio', { name: 'Thesis' }).click();
+
+  await expect(getVisibleText(page, 'Nothing left to sort')).toBeVisible();
+  await expect
+    .poll(async () =>
+      (await pullItems(account.api, 'note')).filter((note) => note.contextId === thesis.id),
+    )
+    .toHaveLength(60);
+});
+
 test('an item past the free limit syncs once there is room', async ({ openApp, createAccount }) => {
   const account = await createAccount();
   await fillFreeAccount(account.api);

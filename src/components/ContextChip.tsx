@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { NO_CONTEXT_ID } from '../database/types';
 import { useContexts } from '../hooks/useContexts';
 import { Chip } from './Chip';
 import { ContextPickerSheet } from './ContextPickerSheet';
@@ -9,6 +10,7 @@ interface ContextChipProps {
   onChange: (contextId: string | null) => void;
   /** See ContextPickerSheet. A filter is hidden while there are no contexts. */
   isFilter?: boolean;
+  canFilterByNoContext?: boolean;
 }
 
 /** Shows a context, and opens the picker. */
@@ -16,11 +18,13 @@ export function ContextChip({
   contextId,
   onChange,
   isFilter,
+  canFilterByNoContext,
 }: ContextChipProps): ReactElement | null {
   const { data: contexts = [] } = useContexts();
   const [isPicking, setIsPicking] = useState(false);
   const context = contexts.find(({ id }) => id === contextId);
-  const label = context?.name ?? (isFilter ? 'All contexts' : 'No context');
+  const selectedId = contextId === NO_CONTEXT_ID ? contextId : (context?.id ?? null);
+  const label = context?.name ?? (isFilter && selectedId === null ? 'All contexts' : 'No context');
 
   if (isFilter && contexts.length === 0) return null;
   return (
@@ -34,8 +38,9 @@ export function ContextChip({
       />
       {isPicking && (
         <ContextPickerSheet
-          selectedId={context?.id ?? null}
+          selectedId={selectedId}
           isFilter={isFilter}
+          canFilterByNoContext={canFilterByNoContext}
           onSelect={onChange}
           onClose={() => setIsPicking(false)}
         />

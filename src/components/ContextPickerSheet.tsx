@@ -1,16 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
+import { NO_CONTEXT_ID } from '../database/types';
 import { useContexts } from '../hooks/useContexts';
+import { useTheme } from '../theme';
 import { Button } from './Button';
 import { ContextDot } from './ContextDot';
 import { ContextFormSheet } from './ContextFormSheet';
-import { MenuSheet } from './MenuSheet';
+import { MenuSheet, type MenuOption } from './MenuSheet';
 
 interface ContextPickerSheetProps {
   /** Undefined when no single choice is current, as for several items. */
   selectedId?: string | null;
   /** Chooses which items to list, so null means every context and none can be created. */
   isFilter?: boolean;
+  /** Adds a filter option that selects NO_CONTEXT_ID. */
+  canFilterByNoContext?: boolean;
   onSelect: (contextId: string | null) => void;
   onClose: () => void;
 }
@@ -18,11 +22,20 @@ interface ContextPickerSheetProps {
 export function ContextPickerSheet({
   selectedId,
   isFilter = false,
+  canFilterByNoContext = false,
   onSelect,
   onClose,
 }: ContextPickerSheetProps): ReactElement {
   const { data: contexts = [] } = useContexts();
+  const { colors } = useTheme();
   const [isCreating, setIsCreating] = useState(false);
+
+  const buildOption = (id: string | null, label: string, colour: string): MenuOption => ({
+    label,
+    leading: <ContextDot colour={colour} size={10} />,
+    isSelected: id === selectedId,
+    onPress: () => onSelect(id),
+  });
 
   if (isCreating) return <ContextFormSheet onCreate={onSelect} onClose={onClose} />;
   return (
@@ -30,18 +43,16 @@ export function ContextPickerSheet({
       title={isFilter ? 'Show context' : 'Choose a context'}
       onClose={onClose}
       options={[
-        {
-          label: isFilter ? 'All contexts' : 'No context',
-          isSelected: selectedId === null,
-          onPress: () => onSelect(null),
-        },
+        isFilter
+          ? buildOption(null, 'All contexts', colors.textPrimary)
+          : buildOption(null, 'No context', colors.controlBorder),
         ...contexts.map((context) => ({
-          label: context.name,
+          ...buildOption(context.id, context.name, context.colour),
           description: context.isExcludedFromAi ? 'Kept away from AI' : undefined,
-          leading: <ContextDot colour={context.colour} size={10} />,
-          isSelected: context.id === selectedId,
-          onPress: () => onSelect(context.id),
         })),
+        ...(canFilterByNoContext
+          ? [buildOption(NO_CONTEXT_ID, 'No context', colors.controlBorder)]
+          : []),
       ]}
       footer={
         !isFilter && (

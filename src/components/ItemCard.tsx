@@ -58,7 +58,7 @@ export function ItemCard({
             {timeLabel}
           </Text>
         </View>
-        {preview !== '' && (
+        {preview !== '' && preview !== title && (
           <Text variant="preview" color="textSecondary" numberOfLines={2}>
             {preview}
           </Text>

@@ -4,15 +4,16 @@ import { RESOLVED_CONTEXT_ID } from './contexts';
 import { JSON_LIST } from './database';
 import { parseSyncProblem, selectSyncColumns, type SyncColumns } from './outbox';
 import { createPage, FIRST_PAGE, PAGE_SIZE } from './paging';
-import type {
-  ItemDetail,
-  ItemFilter,
-  ItemMetadata,
-  ItemSummary,
-  Page,
-  PageCursor,
-  StoredItem,
-  SyncInfo,
+import {
+  NO_CONTEXT_ID,
+  type ItemDetail,
+  type ItemFilter,
+  type ItemMetadata,
+  type ItemSummary,
+  type Page,
+  type PageCursor,
+  type StoredItem,
+  type SyncInfo,
 } from './types';
 
 interface SyncRow extends SyncColumns {
@@ -36,7 +37,7 @@ const SYNC_COLUMNS = `conflict_of_id, ${selectSyncColumns('items.id')}`;
  */
 const VISIBLE_CONTEXT_ID = `nullif(context_id, (
   SELECT id FROM contexts WHERE id = context_id AND record ->> 'deletedAt' IS NOT NULL
-)) AS context_id`;
+))`;
 
 function toSyncInfo(row: SyncRow): SyncInfo {
   const syncProblem = parseSyncProblem(row);
@@ -50,7 +51,8 @@ async function selectSummaries(
   parameters: SqlValue[] = [],
 ): Promise<ItemSummary[]> {
   const rows = await sql.getAll<SummaryRow>(
-    `SELECT id, title, ${VISIBLE_CONTEXT_ID}, listed_at, deleted_at, summary, ${SYNC_COLUMNS}
+    `SELECT id, title, ${VISIBLE_CONTEXT_ID} AS context_id, listed_at, deleted_at, summary,
+       ${SYNC_COLUMNS}
      FROM items ${clauses}`,
     parameters,
   );
@@ -65,17 +67,42 @@ async function selectSummaries(
   }));
 }
 
+function buildFilterCondition({ type, contextId }: ItemFilter): [string, SqlValue[]] {
+  const conditions = ['deleted_at IS NULL'];
+  const parameters: SqlValue[] = [];
+  if (type) {
+    conditions.push('type = ?');
+    parameters.push(type);
+  }
+  if (contextId === NO_CONTEXT_ID) {
+    conditions.push(`${VISIBLE_CONTEXT_ID} IS NULL`);
+  } else if (contextId) {
+    conditions.push(`context_id = ${RESOLVED_CONTEXT_ID}`);
+    parameters.push(contextId, contextId);
+  }
+  return [conditions.join(' AND '), parameters];
+}
+
+export async function listItemIds(sql: SqlExecutor, filter: ItemFilter): Promise<string[]> {
+  const [condition, parameters] = buildFilterCondition(filter);
+  const rows = await sql.getAll<{ id: string }>(
+    `SELECT id FROM items WHERE ${condition}`,
+    parameters,
+  );
+  return rows.map(({ id }) => id);
+}
+
 export async function listItems(
   sql: SqlExecutor,
-  { type, contextId }: ItemFilter = {},
+  filter: ItemFilter = {},
   cursor: PageCursor = FIRST_PAGE,
 ): Promise<Page<ItemSummary>> {
+  const [condition, parameters] = buildFilterCondition(filter);
   const rows = await selectSummaries(
     sql,
-    `WHERE deleted_at IS NULL AND (listed_at, id) < (?, ?)
-     ${type ? 'AND type = ?' : ''} ${contextId ? `AND context_id = ${RESOLVED_CONTEXT_ID}` : ''}
+    `WHERE ${condition} AND (listed_at, id) < (?, ?)
      ORDER BY listed_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
-    [...cursor, ...(type ? [type] : []), ...(contextId ? [contextId, contextId] : [])],
+    [...parameters, ...cursor],
   );
   return createPage(rows, (row) => [Date.parse(row.listedAt), row.id]);
 }
@@ -124,7 +151,7 @@ export async function findBookmarkByUrl(
 /** Returns the item, in Trash or not. A chat has turnCount in place of its turns. */
 export async function getItem(sql: SqlExecutor, itemId: string): Promise<ItemDetail | null> {
   const [row] = await sql.getAll<SyncRow & { record: string; context_id: string | null }>(
-    `SELECT record, ${VISIBLE_CONTEXT_ID}, ${SYNC_COLUMNS} FROM items WHERE id = ?`,
+    `SELECT record, ${VISIBLE_CONTEXT_ID} AS context_id, ${SYNC_COLUMNS} FROM items WHERE id = ?`,
     [itemId],
   );
   if (!row) return null;

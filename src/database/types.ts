@@ -36,6 +36,9 @@ export type ItemSummary = ItemMetadata &
     deletedAt: string | null;
   };
 
+/** As the contextId of an ItemFilter, matches the items that are in no context. */
+export const NO_CONTEXT_ID = 'none';
+
 export interface ItemFilter {
   type?: ItemType | null;
   contextId?: string | null;

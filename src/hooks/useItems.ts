@@ -5,15 +5,23 @@ import {
   getItem,
   getItemSummaries,
   listConflictCopies,
+  listItemIds,
   listItems,
   listTrash,
 } from '../database/itemQueries';
 import type { ItemDetail, ItemFilter, ItemSummary } from '../database/types';
 import { useDatabaseQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
+import { useLibrary } from './useLibrary';
 
 /** The live items, newest first. */
 export function useItems(filter: ItemFilter = {}): UseInfiniteQueryResult<ItemSummary[]> {
   return usePagedDatabaseQuery(['items', filter], (sql, cursor) => listItems(sql, filter, cursor));
+}
+
+/** Returns a function that reads the id of every item that matches filter, on every page. */
+export function useItemIdsReader(filter: ItemFilter): () => Promise<string[]> {
+  const { database } = useLibrary();
+  return () => database.read((sql) => listItemIds(sql, filter));
 }
 
 /** The deleted items, most recently deleted first. */

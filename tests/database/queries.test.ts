@@ -2,9 +2,16 @@ import { expect } from 'vitest';
 
 import { listContextsWithItemCounts } from '../../src/database/contexts';
 import { getDeviceState, setDeviceState } from '../../src/database/deviceState';
-import { findBookmarkByUrl, listItems, listTrash } from '../../src/database/itemQueries';
+import {
+  findBookmarkByUrl,
+  getItem,
+  listItemIds,
+  listItems,
+  listTrash,
+} from '../../src/database/itemQueries';
 import { PAGE_SIZE } from '../../src/database/paging';
 import { findTurnPageStart, getTurnPage } from '../../src/database/turns';
+import { NO_CONTEXT_ID } from '../../src/database/types';
 import { buildChat, buildNote, buildTurns } from '../support/records';
 import { storeSyncedItems, test } from './fixtures';
 
@@ -107,4 +114,30 @@ test('device state is stored without an outbox entry', async ({ client }) => {
 
   expect(await client.read((sql) => getDeviceState(sql, 'searches'))).toEqual(['heron']);
   expect(await client.listEntries()).toEqual([]);
+});
+
+test('the "No context" filter lists only the items that are in no context', async ({ client }) => {
+  const contextId = await client.createContext({ name: 'Work', colour: 'teal' });
+  await client.createNote({ title: '', body: '', contextId });
+  const id = await client.createNote({ title: '', body: '' });
+
+  const { rows } = await client.read((sql) => listItems(sql, { contextId: NO_CONTEXT_ID }));
+
+  expect(rows).toMatchObject([{ id }]);
+});
+
+test('listItemIds returns the matching items of every page', async ({ client }) => {
+  const notes = Array.from({ length: PAGE_SIZE + 3 }, () => buildNote());
+  await storeSyncedItems(client, [...notes, buildChat()]);
+
+  const ids = await client.read((sql) => listItemIds(sql, { type: 'note' }));
+
+  expect(ids.sort()).toEqual(notes.map((note) => note.id).sort());
+});
+
+test('getItem returns the context of the item', async ({ client }) => {
+  const contextId = await client.createContext({ name: 'Work', colour: 'teal' });
+  const id = await client.createNote({ title: '', body: '', contextId });
+
+  expect(await client.read((sql) => getItem(sql, id))).toMatchObject({ contextId });
 });

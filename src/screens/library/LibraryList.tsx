@@ -14,7 +14,8 @@ import { LibraryRow } from './LibraryRow';
 interface LibraryListProps {
   items: ItemSummary[];
   contexts: Context[];
-  selectedIds: string[];
+  /** Null unless the user is selecting items. */
+  selectedIds: string[] | null;
   onSelectionChange: (itemIds: string[]) => void;
   onMove: (itemIds: string[]) => void;
   onEndReached: () => void;
@@ -54,8 +55,8 @@ export function LibraryList({
   }
 
   function toggleSelection(itemId: string): void {
-    const otherIds = selectedIds.filter((id) => id !== itemId);
-    onSelectionChange(selectedIds.includes(itemId) ? otherIds : [...otherIds, itemId]);
+    const otherIds = selectedIds?.filter((id) => id !== itemId) ?? [];
+    onSelectionChange(selectedIds?.includes(itemId) ? otherIds : [...otherIds, itemId]);
   }
 
   return (
@@ -71,7 +72,7 @@ export function LibraryList({
           <LibraryRow
             item={row}
             context={contexts.find(({ id }) => id === row.contextId)}
-            isChecked={selectedIds.length > 0 ? selectedIds.includes(row.id) : undefined}
+            isChecked={selectedIds?.includes(row.id)}
             onToggle={() => toggleSelection(row.id)}
             onMove={() => onMove([row.id])}
           />

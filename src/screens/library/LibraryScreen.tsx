@@ -5,41 +5,46 @@ import { StyleSheet, View } from 'react-native';
 import { ContextChip } from '../../components/ContextChip';
 import { ContextPickerSheet } from '../../components/ContextPickerSheet';
 import { ErrorState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { TabScreen } from '../../components/TabScreen';
 import { TypeChips } from '../../components/TypeChips';
+import { NO_CONTEXT_ID } from '../../database/types';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useContexts } from '../../hooks/useContexts';
 import { useItemCommands } from '../../hooks/useItemCommands';
-import { useItems } from '../../hooks/useItems';
-import { useLayout } from '../../hooks/useLayout';
+import { useItemIdsReader, useItems } from '../../hooks/useItems';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { setLibraryFilter, useLibraryFilterStore } from '../../stores/libraryFilterStore';
+import { showError } from '../../stores/snackbarStore';
 import { spacing } from '../../theme';
 import { AddButton } from './AddButton';
 import { LibraryGuide } from './LibraryGuide';
 import { LibraryList } from './LibraryList';
 import { LibraryNotices } from './LibraryNotices';
 import { NoMatchingItems } from './NoMatchingItems';
-import { SelectionActions } from './SelectionActions';
+import { SelectionBar } from './SelectionBar';
 
 export function LibraryScreen(): ReactElement {
-  const { hasSidebar } = useLayout();
   const { type, contextId: chosenContextId } = useLibraryFilterStore();
   const { data: contexts = [] } = useContexts();
   // The chosen context may since have been deleted, or belong to another account.
-  const contextId = contexts.find(({ id }) => id === chosenContextId)?.id ?? null;
+  const context = contexts.find(({ id }) => id === chosenContextId);
+  const isNoContextChosen = chosenContextId === NO_CONTEXT_ID && contexts.length > 0;
+  const contextId = isNoContextChosen ? NO_CONTEXT_ID : (context?.id ?? null);
   const items = useItems({ type, contextId });
+  const readItemIds = useItemIdsReader({ type, contextId });
   const { isFirstSyncComplete, failure } = useSyncStatus();
   const { deleteItems, moveItems } = useItemCommands();
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  // Null unless the user is selecting items.
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const [movingIds, setMovingIds] = useState<string[] | null>(null);
 
-  const isSelecting = selectedIds.length > 0;
+  const isSelecting = selectedIds !== null;
   const isFiltered = type !== null || contextId !== null;
   const isEmpty = items.data?.length === 0;
   const isLoading = items.isPending || (isEmpty && !isFirstSyncComplete && failure === null);
-  const clearSelection = (): void => setSelectedIds([]);
+  const clearSelection = (): void => setSelectedIds(null);
   const isFocused = useIsFocused();
   useBackHandler(clearSelection, isSelecting && isFocused);
 
@@ -52,7 +57,8 @@ export function LibraryScreen(): ReactElement {
         </View>
       );
     }
-    if (isEmpty) return isFiltered ? <NoMatchingItems type={type} /> : <LibraryGuide />;
+    if (isEmpty)
+      return isFiltered ? <NoMatchingItems type={type} contextId={contextId} /> : <LibraryGuide />;
     return (
       <LibraryList
         key={`${type}/${contextId}`}
@@ -71,22 +77,23 @@ export function LibraryScreen(): ReactElement {
       title={isSelecting ? `${selectedIds.length} selected` : 'Library'}
       actions={
         isSelecting ? (
-          <SelectionActions
-            onMove={() => setMovingIds(selectedIds)}
-            onDelete={() => {
-              deleteItems(selectedIds);
-              clearSelection();
-            }}
-            onCancel={clearSelection}
-          />
+          <IconButton icon="close" label="Cancel selection" onPress={clearSelection} />
         ) : (
-          (!hasSidebar || contextId !== null) && (
+          <>
             <ContextChip
               isFilter
+              canFilterByNoContext
               contextId={contextId}
               onChange={(id) => setLibraryFilter({ contextId: id })}
             />
-          )
+            {Boolean(items.data?.length) && (
+              <IconButton
+                icon="checkmark-circle-outline"
+                label="Select items"
+                onPress={() => setSelectedIds([])}
+              />
+            )}
+          </>
         )
       }
     >
@@ -100,7 +107,19 @@ export function LibraryScreen(): ReactElement {
         <LibraryNotices />
       </View>
       {renderContent()}
-      {!isSelecting && <AddButton contextId={contextId} />}
+      {isSelecting ? (
+        <SelectionBar
+          hasSelection={selectedIds.length > 0}
+          onSelectAll={() => readItemIds().then(setSelectedIds, showError)}
+          onMove={() => setMovingIds(selectedIds)}
+          onDelete={() => {
+            deleteItems(selectedIds);
+            clearSelection();
+          }}
+        />
+      ) : (
+        <AddButton contextId={context?.id ?? null} />
+      )}
       {movingIds && (
         <ContextPickerSheet
           onSelect={(targetId) => {
