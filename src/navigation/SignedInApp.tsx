@@ -4,7 +4,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { ErrorState } from '../components/EmptyState';
+import { Button } from '../components/Button';
+import { EmptyState, ErrorState } from '../components/EmptyState';
 import { useScreenLayerProps } from '../components/sheetStack';
 import { SnackbarHost } from '../components/SnackbarHost';
 import { SignOutContext, useOpenLibrary } from '../hooks/auth/useOpenLibrary';
@@ -47,11 +48,29 @@ function LibraryApp({ token }: { token: string }): ReactElement {
 }
 
 export function SignedInApp({ credentials }: { credentials: Credentials }): ReactElement | null {
-  const { library, error, retry, signOut } = useOpenLibrary(credentials);
+  const { library, isSigningOut, error, retry, signOut } = useOpenLibrary(credentials);
   // Each sign-in has its own cache, so nothing of one account is shown to the next.
   const [queryClient] = useState(createQueryClient);
 
-  if (error) return <ErrorState title="Your library did not open" error={error} onRetry={retry} />;
+  if (error && isSigningOut) {
+    return <ErrorState title="Signing out did not finish" error={error} onRetry={retry} />;
+  }
+  if (error) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title="Your library did not open"
+        message="Check that this device has free storage, then try again. Signing out deletes nothing."
+      >
+        <Button label="Try again" onPress={retry} />
+        <Button
+          label="Sign out"
+          variant="text"
+          onPress={() => signOut({ reason: 'requested', shouldErase: false })}
+        />
+      </EmptyState>
+    );
+  }
   if (!library) return null;
   return (
     <QueryClientProvider client={queryClient}>

@@ -19,6 +19,7 @@ export type SignOut = (options: SignOutOptions) => void;
 interface OpenLibraryState {
   /** Null while opening, after a failure, and while signing out. */
   library: Library | null;
+  isSigningOut: boolean;
   error: unknown;
   retry: () => void;
   signOut: SignOut;
@@ -53,11 +54,12 @@ export function useOpenLibrary({ token, account }: Credentials): OpenLibraryStat
 
   // The credentials go last: after a crash, the next launch can still finish an erasure.
   const finishSignOut = useEffectEvent(async ({ reason, shouldErase }: SignOutOptions) => {
-    if (!library) return;
+    // Without a library, which failed to open, there is nothing that could be erased.
+    const api = library?.api ?? createApiClient({ baseUrl: apiUrl, token, adapter: httpAdapter });
     // Offline, the token cannot be revoked; it is deleted from this device all the same.
-    if (reason === 'requested') revokeAuthSession(library.api, 'current').catch(() => undefined);
+    if (reason === 'requested') revokeAuthSession(api, 'current').catch(() => undefined);
     archiveSharer.deleteDownloads();
-    if (shouldErase) {
+    if (shouldErase && library) {
       await library.erase();
       await deleteAccountAudio(voice.files, account.id);
     }
@@ -65,10 +67,10 @@ export function useOpenLibrary({ token, account }: Credentials): OpenLibraryStat
   });
 
   // The first reason stands: the 401 that follows a sign-out must not start another.
-  const signOut = useCallback<SignOut>(
-    (options) => setSignOutOptions((first) => first ?? options),
-    [],
-  );
+  const signOut = useCallback<SignOut>((options) => {
+    setSignOutOptions((first) => first ?? options);
+    setError(null);
+  }, []);
 
   // An effect, so that the screens have unmounted and saved their drafts first.
   useEffect(() => {
@@ -77,6 +79,7 @@ export function useOpenLibrary({ token, account }: Credentials): OpenLibraryStat
 
   return {
     library: signOutOptions ? null : library,
+    isSigningOut: signOutOptions !== null,
     error,
     retry() {
       setError(null);
