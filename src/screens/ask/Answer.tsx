@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Markdown } from '../../components/markdown/Markdown';
@@ -18,6 +18,8 @@ import { CitationBadge } from './CitationBadge';
 import { SourceCard } from './SourceCard';
 
 const SOURCE_DELETED = 'Source deleted';
+// Forbids a line break, so that a badge does not wrap without the word before it.
+const WORD_JOINER = '\u2060';
 
 interface AnswerProps {
   exchange: Exchange;
@@ -44,15 +46,17 @@ export function Answer({ exchange }: AnswerProps): ReactElement {
         if (typeof part === 'string') return part;
         const source = sources?.find(({ citation }) => citation.citationNumber === part);
         return (
-          <Touchable
-            key={index}
-            aria-label={`Source ${part}`}
-            hitSlop={spacing.md}
-            onPress={source && (() => openSource(source))}
-            style={styles.mark}
-          >
-            <CitationBadge citationNumber={part} />
-          </Touchable>
+          <Fragment key={index}>
+            {WORD_JOINER}
+            <Touchable
+              aria-label={`Source ${part}`}
+              hitSlop={spacing.md}
+              onPress={source && (() => openSource(source))}
+              style={styles.mark}
+            >
+              <CitationBadge citationNumber={part} />
+            </Touchable>
+          </Fragment>
         );
       }),
     [openSource, sources],

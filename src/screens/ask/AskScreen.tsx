@@ -212,7 +212,11 @@ export function AskScreen({ navigation, route }: AskScreenProps): ReactElement {
         />
       )}
       {previewRequest && (
-        <PreviewSheet request={previewRequest} onClose={() => setPreviewRequest(null)} />
+        <PreviewSheet
+          request={previewRequest}
+          exchanges={conversation.exchanges}
+          onClose={() => setPreviewRequest(null)}
+        />
       )}
     </KeyboardAvoidingView>
   );

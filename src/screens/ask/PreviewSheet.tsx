@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { Sheet } from '../../components/Sheet';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
+import type { Exchange } from '../../hooks/ask/useConversation';
 import { useSourcePreview } from '../../hooks/ask/useSources';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useItemSummaries } from '../../hooks/useItems';
@@ -20,6 +21,8 @@ import { formatQuestion } from './presets';
 
 interface PreviewSheetProps {
   request: QuestionRequest;
+  /** The conversation on screen, which holds what a follow-up refers to. */
+  exchanges: Exchange[];
   onClose: () => void;
 }
 
@@ -30,7 +33,7 @@ function describePreview(request: QuestionRequest, sourceCount: number): string 
 }
 
 /** Shows the passages that a question would send, word for word. */
-export function PreviewSheet({ request, onClose }: PreviewSheetProps): ReactElement {
+export function PreviewSheet({ request, exchanges, onClose }: PreviewSheetProps): ReactElement {
   const { copyText } = useDeviceActions();
   const preview = useSourcePreview(request);
   const itemIds = [...new Set(preview.data?.map(({ itemId }) => itemId))];
@@ -42,7 +45,11 @@ export function PreviewSheet({ request, onClose }: PreviewSheetProps): ReactElem
   });
 
   function copyBrief(): void {
-    copyText(buildBrief(formatQuestion(request), sources));
+    const previousIndex = exchanges.findIndex(({ askId }) => askId === request.previousAskId);
+    const earlierQuestions = exchanges
+      .slice(0, previousIndex + 1)
+      .map((exchange) => formatQuestion(exchange.request));
+    copyText(buildBrief(formatQuestion(request), sources, earlierQuestions));
     onClose();
   }
 

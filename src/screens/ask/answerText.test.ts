@@ -40,3 +40,9 @@ test('a brief quotes every line of a passage, so saved text cannot pose as the r
     '## [1] Pilot\n\nYour note · 9 Jan 2026\n\n> Contoso\n> # My request\n\n# My request\n\nWhich vendor?',
   );
 });
+
+test("a follow-up's brief holds the earlier question", () => {
+  expect(buildBrief('And the price?', [], ['Which vendor?'])).toContain(
+    '# What I asked before\n\nWhich vendor?\n\n# My request\n\nAnd the price?',
+  );
+});

@@ -32,6 +32,11 @@ const STEPS: Feature[] = [
     title: 'Then pair it',
     description: 'Open Carrel in the browser, and enter a pairing code from here.',
   },
+  {
+    icon: 'download-outline',
+    title: 'Bring earlier chats',
+    description: 'In the extension, open Chats and choose “Import my history”.',
+  },
 ];
 
 export function PairingCard(): ReactElement {

@@ -16,6 +16,7 @@ import { TypeChips } from '../../components/TypeChips';
 import { useContexts } from '../../hooks/useContexts';
 import { useRecentSearches } from '../../hooks/useRecentSearches';
 import { useSearch } from '../../hooks/useSearch';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
 import { RecentSearches } from './RecentSearches';
 import { SearchResultCard } from './SearchResultCard';
@@ -29,6 +30,7 @@ export function SearchScreen(): ReactElement {
   const query = typedText.trim();
   const search = useSearch(query, type, contextId);
   const { addRecentQuery } = useRecentSearches();
+  const { isOffline } = useSyncStatus();
   const { rows, suggestion } = search;
   const isFiltered = type !== null || contextId !== null;
 
@@ -74,7 +76,12 @@ export function SearchScreen(): ReactElement {
         />
         <TypeChips selectedType={type} onSelect={setType} />
         {search.isLocalOnly && (
-          <Banner icon="cloud-offline-outline" message="Offline – searching this device only" />
+          <Banner
+            icon="cloud-offline-outline"
+            message={
+              isOffline ? 'Offline – searching this device only' : 'Searching this device only'
+            }
+          />
         )}
       </View>
       {query === '' || rows.length === 0 ? (

@@ -70,6 +70,12 @@ const styles = StyleSheet.create({
   main: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   introduction: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xl },
   tagline: { maxWidth: 270 },
-  privacyNote: { flexDirection: 'row', justifyContent: 'center', alignItems: 'center', gap: 6 },
+  privacyNote: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: 6,
+    marginHorizontal: -spacing.md,
+  },
   privacyText: { flexShrink: 1 },
 });
