@@ -122,6 +122,10 @@ def score_item_passages(
     asked_timestamp = question.asked_at.timestamp()
     ranges = [(start.timestamp(), end.timestamp()) for start, end in question.time_ranges]
     term_scores = score_terms(item.passages, weights)
+    if len(item.passages) > 1 and (title_terms := item.passages[TITLE_POSITION].term_positions):
+        # A title is seldom a source itself, so the passage under it stands in for it.
+        title_score = term_scores[TITLE_POSITION] + score_proximity(title_terms, weights)
+        term_scores[TITLE_POSITION + 1] += title_score
     for position, passage in enumerate(item.passages):
         score = term_scores[position]
         if len(passage.term_positions) > 1:

@@ -80,6 +80,13 @@ def test_title_match_returns_the_body(client):
     assert retrieve_texts(client, "What should I pack?") == ["Socks and a torch."]
 
 
+def test_matching_title_outranks_a_body_with_part_of_the_question(client):
+    create_note(client, title="Supplier quotes", body="Fabrikam 900, Contoso 950.")
+    create_note(client, body="I rang my supplier.")
+
+    assert retrieve_texts(client, "Which supplier quotes did I get?")[0].startswith("Fabrikam")
+
+
 def test_note_with_only_a_title_is_a_source(client):
     create_note(client, title="Renew the passport")
 
