@@ -179,6 +179,18 @@ test('C3: a changed site shows a failure and leaves the stored turns', async ({
   expect(await pullChatTexts(account)).toEqual([PRICING_CHAT.messages]);
 });
 
+test('the popup says that a temporary chat is never saved', async ({ extension }) => {
+  const conversation = { ...buildChatGptConversation(PRICING_CHAT), is_temporary_chat: true };
+  await openChat(extension, 'chatgpt', PRICING_CHAT, {
+    endpoint: createChatGptEndpoint(() => conversation),
+  });
+
+  const card = (await openChatsTab(extension)).getByRole('region', { name: 'This chat' });
+
+  await expect(card.getByRole('status')).toHaveText('Temporary chats are never saved');
+  await expect(card.getByRole('button')).toHaveCount(0);
+});
+
 test('C4: after a prompt is edited, the active branch is stored', async ({
   account,
   extension,

@@ -45,6 +45,7 @@ export interface ExtensionPageMessages {
 /** Sent to the content script of one tab. */
 export interface TabMessages {
   captureNow(): void;
+  isChatTemporary(): boolean;
 }
 
 export type Messages = ContentScriptMessages & ExtensionPageMessages & TabMessages;

@@ -33,5 +33,6 @@ export default defineContentScript({
 
     context.setInterval(() => void watcher.checkPage(), CHECK_INTERVAL_MS);
     context.onInvalidated(onMessage('captureNow', () => watcher.captureNow()));
+    context.onInvalidated(onMessage('isChatTemporary', () => watcher.isChatTemporary()));
   },
 });

@@ -223,6 +223,23 @@ test('Perplexity: a thread from incognito mode stays unread after that mode ends
   expect(chats).toEqual([]);
 });
 
+test.each([true, false])('is_temporary_chat=%s is reported after a read', async (isTemporary) => {
+  const { site, watcher, runFor } = watchChat();
+  site.response.is_temporary_chat = isTemporary;
+
+  await runFor(5);
+
+  expect(watcher.isChatTemporary()).toBe(isTemporary);
+});
+
+test('Gemini: temporary mode is reported before any read', () => {
+  const { document, watcher } = watchChat({ chatSite: 'gemini' });
+
+  document.querySelector('main').className = 'is-temporary-chat';
+
+  expect(watcher.isChatTemporary()).toBe(true);
+});
+
 test('the user can save an unchanged chat again', async () => {
   const { watcher, chats, runFor } = watchChat();
   await runFor(5);

@@ -9,7 +9,7 @@ const MAX_READ_INTERVAL_MS = 60_000;
 /** How long the site gets to finish an answer that was streaming when the user left the chat. */
 const UNFINISHED_ANSWER_DELAY_MS = 90_000;
 
-export interface CaptureTarget {
+interface CaptureTarget {
   canCapture: (request: { site: ChatSite; isUserInitiated: boolean }) => Promise<boolean>;
   reportCapture: (capture: { chat: Chat; isUserInitiated: boolean }) => Promise<void>;
   reportCaptureFailure: (failure: { site: ChatSite; conversationId: string }) => Promise<void>;
@@ -89,6 +89,14 @@ export class ChatWatcher {
   async captureNow(): Promise<void> {
     const { visit } = this.observePage();
     if (visit) await this.capture(visit, true);
+  }
+
+  /** False until the page or a read of the site's JSON has revealed that the open chat is temporary. */
+  isChatTemporary(): boolean {
+    const { reader, getPage } = this.options;
+    if (reader.isInTemporaryMode?.(getPage())) return true;
+    const conversationId = this.getCurrentConversationId();
+    return conversationId !== null && this.temporaryConversationIds.has(conversationId);
   }
 
   private getCurrentConversationId(): string | null {

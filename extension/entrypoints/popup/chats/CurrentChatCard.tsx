@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { Chat } from '../../../../common/api/types';
@@ -19,12 +19,15 @@ import { formatTime } from '../formatTime';
 import { useCommand } from '../useCommand';
 import { findChat, getChatStatus, type ChatStatus } from './chatStatus';
 
+const TEMPORARY_CHECK_INTERVAL_MS = 1_000;
+
 const STATUS_TEXTS: Record<Exclude<ChatStatus, 'saved'>, { text: string; action?: string }> = {
   queued: { text: 'Waiting to sync' },
   rejected: { text: 'Not synced – upgrade' },
   invalid: { text: 'Too large to save, or not accepted' },
   failed: { text: 'Could not read this chat', action: 'Try again' },
   deleted: { text: 'You deleted this chat', action: 'Save again' },
+  temporary: { text: 'Temporary chats are never saved' },
   siteDisabled: { text: 'Saving is off for this site', action: 'Save' },
   unsaved: { text: 'Not saved yet', action: 'Save' },
 };
@@ -60,7 +63,14 @@ export function CurrentChatCard({
   const capture = useMutation({ mutationFn: () => sendMessage('captureNow', undefined, tab.id) });
   const setChatContext = useCommand('setChatContext');
   const chat = findChat(library, conversation);
-  const status = getChatStatus(library, conversation);
+  // The id of a temporary chat is never stored, so only the tab's content script knows of it.
+  const { data: isTemporary = false } = useQuery({
+    queryKey: ['isChatTemporary', tab.id, conversation.chatId],
+    queryFn: () => sendMessage('isChatTemporary', undefined, tab.id),
+    enabled: !chat,
+    refetchInterval: TEMPORARY_CHECK_INTERVAL_MS,
+  });
+  const status = getChatStatus(library, conversation, isTemporary);
   const { text, action } = status === 'saved' ? { text: null, action: null } : STATUS_TEXTS[status];
   const isProblem = status === 'failed' || status === 'invalid';
   const contextId = chat ? getContextId(chat, library) : null;

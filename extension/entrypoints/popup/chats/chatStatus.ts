@@ -3,7 +3,15 @@ import type { ConversationAddress } from '../../../sites';
 import type { Library } from '../../../storage/library';
 
 export type ChatStatus =
-  'saved' | 'queued' | 'rejected' | 'invalid' | 'failed' | 'deleted' | 'siteDisabled' | 'unsaved';
+  | 'saved'
+  | 'queued'
+  | 'rejected'
+  | 'invalid'
+  | 'failed'
+  | 'deleted'
+  | 'temporary'
+  | 'siteDisabled'
+  | 'unsaved';
 
 export function findChat(library: Library, conversation: ConversationAddress): Chat | undefined {
   return library.chats.find(
@@ -12,7 +20,11 @@ export function findChat(library: Library, conversation: ConversationAddress): C
   );
 }
 
-export function getChatStatus(library: Library, conversation: ConversationAddress): ChatStatus {
+export function getChatStatus(
+  library: Library,
+  conversation: ConversationAddress,
+  isTemporary: boolean,
+): ChatStatus {
   const { site, conversationId, chatId } = conversation;
   if (library.captureFailures[site] === conversationId) return 'failed';
 
@@ -26,5 +38,6 @@ export function getChatStatus(library: Library, conversation: ConversationAddres
   if (chat) return chat.deletedAt ? 'deleted' : 'saved';
   // The server answered a capture without keeping a chat, so the chat has been purged.
   if (library.captures.some((capture) => capture.chatId === chatId)) return 'deleted';
+  if (isTemporary) return 'temporary';
   return library.disabledSites.includes(site) ? 'siteDisabled' : 'unsaved';
 }
