@@ -21,6 +21,19 @@ function parseMessages(...messages) {
   return parseChatGptConversation(record).turns.map(({ markdown }) => markdown);
 }
 
+/** Edits a Canvas document once per update, and returns the last answer. */
+function parseCanvasEdits(...updates) {
+  const creation = { name: 'Plan', type: 'document', content: 'Book (early).\nPack.\nPay.' };
+  const edits = updates.flatMap((update) => [
+    ['user', 'Edit it'],
+    ['assistant', JSON.stringify({ updates: [update] }), { recipient: 'canmore.update_textdoc' }],
+  ]);
+  return parseMessages(
+    ['assistant', JSON.stringify(creation), { recipient: 'canmore.create_textdoc' }],
+    ...edits,
+  ).at(-1);
+}
+
 function createEditedConversation(currentNode) {
   const mapping = {
     old: buildChatGptNode('old', null, 'user', 'A two-day trip', { create_time: 1 }),
@@ -104,6 +117,32 @@ test('a Canvas document is kept with its language', () => {
   expect(parseMessages(['assistant', call, { recipient: 'canmore.create_textdoc' }])).toEqual([
     '**Totals**\n\n```python\nprint(40 * 12)\n```',
   ]);
+});
+
+test.each([
+  ['a rewrite', '.*', '$& Rest.'],
+  ['plain text', 'Pack.', 'Book (early).\n$& Rest.\nPay.'],
+  ['escaped text', String.raw`\(early\)\.\nPack\.`, 'Book $& Rest.\nPay.'],
+])('a Canvas edit of %s yields the resulting document', (_name, pattern, expected) => {
+  expect(parseCanvasEdits({ pattern, replacement: '$& Rest.' })).toBe(
+    `**Plan (edited)**\n\n${expected}`,
+  );
+});
+
+test('a Canvas edit applies to the result of the edit before it', () => {
+  expect(
+    parseCanvasEdits(
+      { pattern: '.*', replacement: 'Fly out. Rest.' },
+      { pattern: 'out', replacement: 'home' },
+    ),
+  ).toBe('**Plan (edited)**\n\nFly home. Rest.');
+});
+
+test.each([
+  ['has a wildcard', 'Book.*Pack'],
+  ['matches twice', 'Pa'],
+])('a Canvas edit whose pattern %s yields its new passage', (_name, pattern) => {
+  expect(parseCanvasEdits({ pattern, replacement: 'Rest.' })).toBe('**Plan (edited)**\n\nRest.');
 });
 
 test('a citation marker becomes its source link', () => {

@@ -2,9 +2,10 @@
 import type { Turn } from '../../common/api/types';
 import { findActiveBranch, type MessageNode } from './branches';
 import { keepVisibleTurns } from './chat';
+import { createCanvasFormatter } from './chatgptCanvas';
 import { resolveMarkers } from './chatgptCitations';
-import { getArray, getEntries, getString, getTime, getValue, parseEmbeddedJson } from './json';
-import { type Artifact, formatArtifact, formatAttachment, joinBlocks } from './markdown';
+import { getArray, getEntries, getString, getTime, getValue } from './json';
+import { formatAttachment, joinBlocks } from './markdown';
 import type { Conversation } from './types';
 
 const VISIBLE_CONTENT_TYPES = new Set(['text', 'multimodal_text']);
@@ -43,27 +44,6 @@ function formatGeneratedImages(message: unknown): string {
       (getValue(part, 'metadata', 'dalle') ?? getValue(part, 'metadata', 'generation')),
   );
   return joinBlocks(images.map(() => formatAttachment('generated image')));
-}
-
-/** Returns a function that formats Canvas calls; an update takes the last document's name. */
-function createCanvasFormatter(): (message: unknown) => string {
-  let canvas: Omit<Artifact, 'content'> = { title: 'Canvas', language: 'markdown' };
-  return (message) => {
-    const call = parseEmbeddedJson(
-      getString(message, 'content', 'text') || getString(message, 'content', 'parts', 0),
-    );
-    if (getString(message, 'recipient') === 'canmore.update_textdoc') {
-      const content = joinBlocks(
-        getArray(call, 'updates').map((update) => getString(update, 'replacement')),
-      );
-      return formatArtifact({ ...canvas, title: `${canvas.title} (edited)`, content });
-    }
-    const content = getString(call, 'content');
-    if (content === '') return '';
-    const language = /^code\/(.+)/.exec(getString(call, 'type'))?.[1] ?? 'markdown';
-    canvas = { title: getString(call, 'name'), language };
-    return formatArtifact({ ...canvas, content });
-  };
 }
 
 function formatMessage(message: unknown, formatCanvas: (message: unknown) => string): string {
