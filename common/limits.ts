@@ -21,5 +21,4 @@ export const MAX_CHAT_BYTES = 8 * 1024 * 1024;
 export const MAX_PUSH_MUTATION_COUNT = 200;
 export const MAX_PUSH_BYTES = 10 * 1024 * 1024;
 export const MAX_RECORDING_SECONDS = 2 * 60 * 60;
-export const MAX_RECORDING_BYTES = 250 * 1024 * 1024;
 export const MAX_IMPORT_FILE_BYTES = 4 * 1024 * 1024 * 1024;
