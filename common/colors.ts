@@ -26,31 +26,31 @@ export interface Colors {
 }
 
 export function createColors(scheme: ColorScheme): Colors {
-  const select = (dark: string, light: string): string => (scheme === 'dark' ? dark : light);
+  const selectColor = (dark: string, light: string): string => (scheme === 'dark' ? dark : light);
   return {
-    canvas: select('#242424', '#FFFFFF'),
-    card: select('#282828', '#FAFAFA'),
-    inset: select('#303030', '#F2F2F2'),
-    textPrimary: select('#E5E5E5', '#0A0A0A'),
-    textSecondary: select('#B8B8B8', '#5C5C5C'),
-    textTertiary: select('#A1A1A1', '#6B6B6B'),
-    border: select('#383838', '#E5E5E5'),
-    controlBorder: select('#7A7A7A', '#8A8A8A'),
+    canvas: selectColor('#242424', '#FFFFFF'),
+    card: selectColor('#282828', '#FAFAFA'),
+    inset: selectColor('#303030', '#F2F2F2'),
+    textPrimary: selectColor('#E5E5E5', '#0A0A0A'),
+    textSecondary: selectColor('#B8B8B8', '#5C5C5C'),
+    textTertiary: selectColor('#A1A1A1', '#6B6B6B'),
+    border: selectColor('#383838', '#E5E5E5'),
+    controlBorder: selectColor('#7A7A7A', '#8A8A8A'),
     accent: '#EFA04E',
     onAccent: '#0A0A0A',
-    accentText: select('#EFA04E', '#A2590F'),
-    highlight: select('#57432E', '#FAE2CA'),
-    inverse: select('#FFFFFF', '#0A0A0A'),
-    onInverse: select('#0A0A0A', '#FFFFFF'),
-    destructive: select('#E58962', '#B54A1E'),
-    success: select('#A9B893', '#5B6B43'),
+    accentText: selectColor('#EFA04E', '#A2590F'),
+    highlight: selectColor('#57432E', '#FAE2CA'),
+    inverse: selectColor('#FFFFFF', '#0A0A0A'),
+    onInverse: selectColor('#0A0A0A', '#FFFFFF'),
+    destructive: selectColor('#E58962', '#B54A1E'),
+    success: selectColor('#A9B893', '#5B6B43'),
     backdrop: '#00000099',
     itemType: {
-      chat: select('#EFA04E', '#A2590F'),
-      session: select('#8FB4DC', '#35679B'),
-      bookmark: select('#A9B893', '#5B6B43'),
-      note: select('#D9C27A', '#7D6414'),
-      voice: select('#E58962', '#B54A1E'),
+      chat: selectColor('#EFA04E', '#A2590F'),
+      session: selectColor('#8FB4DC', '#35679B'),
+      bookmark: selectColor('#A9B893', '#5B6B43'),
+      note: selectColor('#D9C27A', '#7D6414'),
+      voice: selectColor('#E58962', '#B54A1E'),
     },
   };
 }

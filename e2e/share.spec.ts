@@ -10,7 +10,7 @@ import {
   test,
 } from './support/fixtures';
 
-const SHARED_URL = 'https://example.com/q3';
+const SHARED_URL = 'https://example.com/leases';
 
 test('T7: a URL shared offline syncs exactly once after the app is killed', async ({
   openApp,
@@ -35,14 +35,14 @@ test('T8: a shared URL with words becomes a titled bookmark in the chosen contex
 }) => {
   const account = await createAccount();
   const context = await pushContext(account.api, 'Thesis');
-  const page = await openApp(account, { incomingShare: `${SHARED_URL} Q3 outlook` });
+  const page = await openApp(account, { incomingShare: `${SHARED_URL} Office leases` });
 
   await page.getByRole('radio', { name: 'Thesis' }).click();
   await pressButton(page, 'Save bookmark');
 
   await expect
     .poll(() => pullItems(account.api, 'bookmark'))
-    .toMatchObject([{ title: 'Q3 outlook', contextId: context.id }]);
+    .toMatchObject([{ title: 'Office leases', contextId: context.id }]);
 });
 
 test('text shared while signed out is saved as a note after sign-in', async ({ openApp }) => {

@@ -6,7 +6,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = AxiosInstance;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   token?: string;
   /** Replaces axios's transport. */

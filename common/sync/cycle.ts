@@ -72,7 +72,7 @@ async function selectNextBatch(store: SyncStore, itemCapacity: number): Promise<
   return selectBatch(selectSendableEntries(entries, itemCapacity), BATCH_LIMITS);
 }
 
-/** Pushes until nothing is sendable, and leaves rejected entries alone. */
+/** Pushes until nothing is sendable, and skips rejected entries. */
 async function pushOutbox(cycle: Cycle): Promise<void> {
   let batch = await selectNextBatch(cycle.store, 0);
   while (batch.length > 0) {

@@ -15,14 +15,14 @@ export interface SyncStatus {
   failure: SyncFailure | null;
 }
 
-export interface SyncLoopOptions {
+interface SyncLoopOptions {
   api: ApiClient;
   store: SyncStore;
   /** Starts the backoff timer. */
   startTimer?: StartTimer;
 }
 
-export function classifySyncError(error: unknown): SyncFailure {
+function classifySyncError(error: unknown): SyncFailure {
   if (error instanceof ApiError && error.status === 401) {
     return error.code === 'account_deleted' ? 'accountDeleted' : 'unauthorized';
   }

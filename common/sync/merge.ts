@@ -1,7 +1,7 @@
 /** Merges of two mutations. Only valid if the server has not applied, and cannot apply, either. */
 import type { Mutation } from '../api/types';
 
-export type UpdateMutation = Extract<Mutation, { kind: 'updateItem' | 'updateContext' }>;
+type UpdateMutation = Extract<Mutation, { kind: 'updateItem' | 'updateContext' }>;
 
 export function isUpdate(mutation: Mutation): mutation is UpdateMutation {
   return mutation.kind === 'updateItem' || mutation.kind === 'updateContext';

@@ -119,7 +119,7 @@ function PanelContent({ services, onRelaunch }: DevPanelProps): ReactElement {
         <TextField
           label="Link or text to share"
           isLabelHidden
-          defaultValue="https://example.com/q3 Q3 outlook"
+          defaultValue="https://example.com/leases Office leases"
           returnKeyType="send"
           onSubmitEditing={({ nativeEvent: { text } }) =>
             setControls({ incomingShare: text, incomingLink: SHARE_LINK, isPanelOpen: false })

@@ -26,7 +26,7 @@ export interface ScriptedCapture extends Capture {
 }
 
 /** The samples of one LEVEL_INTERVAL_MS of the tone. */
-export function createToneSamples(tickIndex: number): Uint8Array {
+function createToneSamples(tickIndex: number): Uint8Array {
   const rhythm = Math.abs(Math.sin(tickIndex * 0.23) * Math.sin(tickIndex * 1.9 + 1));
   const amplitude = 120 * 10 ** (2 * Math.sqrt(rhythm));
   const samples = new Int16Array((SAMPLE_RATE * LEVEL_INTERVAL_MS) / 1000);

@@ -25,12 +25,13 @@ function createSilentPlayer(files: MemoryAudioFiles): AudioPlayer {
     async open(path, onStatus) {
       const durationSec = ((await files.getSize(path)) ?? 0) / BYTES_PER_SECOND;
       let status = { isPlaying: false, positionSec: 0, isFinished: false, hasFailed: false };
-      const update = (changes: Partial<typeof status>): void =>
+      const updateStatus = (changes: Partial<typeof status>): void =>
         onStatus((status = { ...status, ...changes }));
       return {
-        play: async () => update({ isPlaying: true }),
-        pause: () => update({ isPlaying: false }),
-        seek: async (positionSec) => update({ positionSec: Math.min(positionSec, durationSec) }),
+        play: async () => updateStatus({ isPlaying: true }),
+        pause: () => updateStatus({ isPlaying: false }),
+        seek: async (positionSec) =>
+          updateStatus({ positionSec: Math.min(positionSec, durationSec) }),
         setRate: () => undefined,
         close: () => undefined,
       };

@@ -4,14 +4,10 @@ import { expect, type Page } from '@playwright/test';
 import type { DevControls } from '../../dev/controls';
 import type { DevApi } from '../../dev/devApi';
 
-declare const devControls: { getState(): DevControls; setState(state: Partial<DevControls>): void };
+declare const devControls: { setState(state: Partial<DevControls>): void };
 
 export async function setDevControls(page: Page, controls: Partial<DevControls>) {
   await page.evaluate((state) => devControls.setState(state), controls);
-}
-
-export function getDevControls(page: Page) {
-  return page.evaluate(() => devControls.getState());
 }
 
 export async function openTab(page: Page, name: 'Library' | 'Search' | 'Ask' | 'Settings') {

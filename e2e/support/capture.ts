@@ -14,7 +14,7 @@ import { expect, type Extension } from './extension';
 import type { TestAccount } from './fixtures';
 
 /** A test changes these fields to change what the site serves next. */
-export interface ServedSite {
+interface ServedSite {
   title: string;
   html: string;
   /** Null makes every JSON request fail. */

@@ -16,7 +16,7 @@ import {
   type CapturedChat,
 } from '../storage/outbox';
 
-export interface Capture {
+interface Capture {
   chat: Chat;
   isUserInitiated: boolean;
 }

@@ -22,7 +22,7 @@ export interface BackgroundDependencies {
   sessionSource: TabSession['source'];
 }
 
-export type Handlers<Messages> = {
+type Handlers<Messages> = {
   [Type in keyof Messages]: Messages[Type] extends (data: infer Data) => infer Result
     ? (data: Data, sender: Sender) => Promise<Result>
     : never;
@@ -78,7 +78,9 @@ export function createExtensionPageHandlers(
 ): Handlers<ExtensionPageMessages> {
   const { pairingManager, deviceName, sessionSource } = dependencies;
   const getConnection = (): Promise<Connection> => pairingManager.getConnection();
-  const connect = async (): Promise<BackgroundDependencies & { connection: Connection }> => ({
+  const getConnectedDependencies = async (): Promise<
+    BackgroundDependencies & { connection: Connection }
+  > => ({
     ...dependencies,
     connection: await getConnection(),
   });
@@ -96,13 +98,14 @@ export function createExtensionPageHandlers(
       discardEntry((await getConnection()).database, mutationId),
 
     createTabSession: async (request) =>
-      createTabSession(await connect(), { ...request, source: sessionSource }),
-    addNewTabs: async (request) => addNewTabs(await connect(), request),
-    addSimilarTab: async (request) => addSimilarTab(await connect(), request),
+      createTabSession(await getConnectedDependencies(), { ...request, source: sessionSource }),
+    addNewTabs: async (request) => addNewTabs(await getConnectedDependencies(), request),
+    addSimilarTab: async (request) => addSimilarTab(await getConnectedDependencies(), request),
     createBookmark: async (request) => createBookmark(await getConnection(), request),
-    closeSavedTabs: async ({ tabs }) => closeSavedTabs(await connect(), tabs),
-    reopenClosedTabs: async () => reopenClosedTabs(await connect()),
-    restoreTabSession: async ({ itemId }) => restoreTabSession(await connect(), itemId),
+    closeSavedTabs: async ({ tabs }) => closeSavedTabs(await getConnectedDependencies(), tabs),
+    reopenClosedTabs: async () => reopenClosedTabs(await getConnectedDependencies()),
+    restoreTabSession: async ({ itemId }) =>
+      restoreTabSession(await getConnectedDependencies(), itemId),
 
     setSiteEnabled: ({ site, isEnabled }) =>
       updateDeviceState(({ disabledSites }) => {

@@ -23,7 +23,7 @@ const ENTRY_PATTERNS = [
   /\.html?$/i,
 ];
 
-export interface Archive {
+interface Archive {
   entries: FileEntry[];
   isTakeout: boolean;
 }

@@ -24,11 +24,11 @@ const CHAT_EXPORTS = {
   grok: buildGrokExport(PRICING_CHAT),
 };
 
-const parse = (content) => parseExport(createFile(content));
+const parseContent = (content) => parseExport(createFile(content));
 
 describe.each(Object.entries(CHAT_EXPORTS))('%s export', (format, content) => {
   test('is detected, and keeps its turns and date', async () => {
-    expect(await parse(content)).toMatchObject({
+    expect(await parseContent(content)).toMatchObject({
       format,
       skipped: [],
       items: [
@@ -41,7 +41,7 @@ describe.each(Object.entries(CHAT_EXPORTS))('%s export', (format, content) => {
   });
 
   test('gives a chat the id that a capture of its link gives it', async () => {
-    const [chat] = (await parse(content)).items;
+    const [chat] = (await parseContent(content)).items;
 
     expect(chat.id).toBe(findConversation(new URL(chat.sourceUrl))!.chatId);
   });
@@ -54,11 +54,11 @@ test.each([
 ])('%s: a byte order mark, CRLF and extra blank lines change nothing', async (_name, text) => {
   const variant = `\uFEFF\n\n${text.replaceAll('\n\n', '\n \n\n')}\n\n`.replaceAll('\n', '\r\n');
 
-  expect(await parse(variant)).toEqual(await parse(text));
+  expect(await parseContent(variant)).toEqual(await parseContent(text));
 });
 
 test('a single saved conversation is imported', async () => {
-  expect((await parse(CHAT_EXPORTS.claude[0])).items).toHaveLength(1);
+  expect((await parseContent(CHAT_EXPORTS.claude[0])).items).toHaveLength(1);
 });
 
 test.each([
@@ -75,7 +75,7 @@ test.each([
     }),
   ],
 ])('a record is skipped as %s, and the others are imported', async (reason, record) => {
-  const { items, skipped } = await parse([record, ...CHAT_EXPORTS.chatgpt]);
+  const { items, skipped } = await parseContent([record, ...CHAT_EXPORTS.chatgpt]);
 
   expect([items.length, skipped.map((entry) => entry.reason)]).toEqual([1, [reason]]);
 });
@@ -94,7 +94,7 @@ test.each([
 
 describe('bookmarks', () => {
   test('keep their title, description, date and unescaped query', async () => {
-    expect((await parse(BOOKMARKS_HTML)).items).toMatchObject([
+    expect((await parseContent(BOOKMARKS_HTML)).items).toMatchObject([
       {
         title: 'Plans & pricing',
         url: 'https://contoso.example/pricing?plan=team&region=eu',
@@ -106,7 +106,7 @@ describe('bookmarks', () => {
   });
 
   test('that are not web links are skipped', async () => {
-    expect((await parse(BOOKMARKS_HTML)).skipped).toEqual([
+    expect((await parseContent(BOOKMARKS_HTML)).skipped).toEqual([
       { reason: 'unsupportedUrl', label: 'Bookmarklet' },
     ]);
   });
@@ -114,11 +114,11 @@ describe('bookmarks', () => {
   test('are the same with lower-case tags', async () => {
     const lowerCase = BOOKMARKS_HTML.replace(/<\/?\w+|\w+=(?=")/g, (name) => name.toLowerCase());
 
-    expect(await parse(lowerCase)).toEqual(await parse(BOOKMARKS_HTML));
+    expect(await parseContent(lowerCase)).toEqual(await parseContent(BOOKMARKS_HTML));
   });
 
   test('in a cut-off file are read up to the cut, which is reported', async () => {
-    const { items, skipped } = await parse(
+    const { items, skipped } = await parseContent(
       BOOKMARKS_HTML.slice(0, BOOKMARKS_HTML.indexOf('fabrikam')),
     );
 
@@ -127,17 +127,22 @@ describe('bookmarks', () => {
 });
 
 describe('OneTab', () => {
-  test('each group becomes a session, and a title keeps its own separator', async () => {
-    const { items } = await parse(ONE_TAB_TEXT);
+  test('each group becomes a session', async () => {
+    const { items } = await parseContent(ONE_TAB_TEXT);
 
-    expect(items.map(({ tabs }) => tabs.map(({ title }) => title))).toEqual([
-      ['Pricing | Contoso', ''],
-      ['FAQ'],
-    ]);
+    expect(items).toMatchObject([{ tabs: [{}, { title: '' }] }, { tabs: [{ title: 'FAQ' }] }]);
+  });
+
+  test('a title keeps its own separator', async () => {
+    const { items } = await parseContent(ONE_TAB_TEXT);
+
+    expect(items[0].tabs[0].title).toBe('Pricing | Contoso');
   });
 
   test('a lone carriage return ends a line', async () => {
-    expect(await parse(ONE_TAB_TEXT.replaceAll('\n', '\r'))).toEqual(await parse(ONE_TAB_TEXT));
+    expect(await parseContent(ONE_TAB_TEXT.replaceAll('\n', '\r'))).toEqual(
+      await parseContent(ONE_TAB_TEXT),
+    );
   });
 
   test('a group over the tab limit is split', async () => {
@@ -146,7 +151,7 @@ describe('OneTab', () => {
       (_, index) => `https://a.example/${index}`,
     );
 
-    expect((await parse(lines.join('\n'))).items.map(({ tabs }) => tabs.length)).toEqual([
+    expect((await parseContent(lines.join('\n'))).items.map(({ tabs }) => tabs.length)).toEqual([
       MAX_TAB_COUNT,
       1,
     ]);
@@ -169,7 +174,7 @@ test.each([
     [{ header: 'Maps', title: 'Viewed', time: '2026-03-01' }],
   ],
 ])('%s is refused as %s', async (_name, code, content) => {
-  await expect(parse(content)).rejects.toMatchObject({ code });
+  await expect(parseContent(content)).rejects.toMatchObject({ code });
 });
 
 test('a file over the size limit is refused without being read', async () => {
@@ -186,7 +191,7 @@ test.each([
 ])('%s: an endless record is refused', async (_name, start) => {
   const content = new Blob([start, Buffer.alloc(MAX_RECORD_LENGTH + 2 ** 20, 'a')]);
 
-  await expect(parse(content)).rejects.toMatchObject({ code: 'recordTooLarge' });
+  await expect(parseContent(content)).rejects.toMatchObject({ code: 'recordTooLarge' });
 });
 
 test("Claude's manifest gets a message that names the file to download", async () => {
@@ -195,7 +200,7 @@ test("Claude's manifest gets a message that names the file to download", async (
     export_url: 'https://a.example/',
   }));
 
-  const error = await parse({ data_files: files }).catch((thrown) => thrown);
+  const error = await parseContent({ data_files: files }).catch((thrown) => thrown);
 
   expect(getImportErrorText(error)).toContain('download conversations-007.zip from');
 });
@@ -203,5 +208,5 @@ test("Claude's manifest gets a message that names the file to download", async (
 test("DeepSeek's export is not taken for ChatGPT's", async () => {
   const record = { id: 'd1', inserted_at: '2026-03-01T10:00:00Z', mapping: {} };
 
-  await expect(parse([record])).rejects.toMatchObject({ code: 'unrecognized' });
+  await expect(parseContent([record])).rejects.toMatchObject({ code: 'unrecognized' });
 });

@@ -1,7 +1,7 @@
 import { readImportFiles } from './readImportFiles';
 import type { ImportFormat, ImportItem, SkippedRecord } from './types';
 
-export interface ParsedExport {
+interface ParsedExport {
   format: ImportFormat | null;
   items: ImportItem[];
   skipped: SkippedRecord[];

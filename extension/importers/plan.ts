@@ -3,7 +3,7 @@ import { FREE_ITEM_LIMIT } from '../../common/limits';
 import type { ItemSummary, Scan } from './scan';
 import { addSkippedRecord, type SkipGroup } from './skipReport';
 
-export interface SavedItems {
+interface SavedItems {
   account: Pick<Account, 'plan' | 'itemCount' | 'chatFullTextSync'>;
   chats: Chat[];
   bookmarks: Bookmark[];

@@ -12,7 +12,7 @@ const MAX_ARCHIVE_DEPTH = 3;
 const MAX_EXPANSION_RATIO = 200;
 const MIN_EXPANSION_LIMIT_BYTES = 32 * 2 ** 20;
 
-/** Among several files, these errors cost one file and not the import. */
+/** Among several files, these errors skip one file and do not end the import. */
 const SKIP_REASONS: Partial<Record<ImportErrorCode, SkipReason>> = {
   truncated: 'truncatedFile',
   damaged: 'damagedFile',
@@ -37,7 +37,7 @@ interface Source {
   read: () => AsyncIterable<ImportEntry>;
 }
 
-/** Reads every source. If none of them can be read to its end, throws the most telling error. */
+/** Reads every source. If none of them can be read to its end, throws the most specific error. */
 async function* readSources(sources: Source[]): AsyncGenerator<ImportEntry> {
   const errors: ImportError[] = [];
   const skippedFiles: ImportEntry[] = [];

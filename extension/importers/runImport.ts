@@ -17,7 +17,7 @@ export interface ImportReport {
   remainingCount: number;
 }
 
-export interface ImportOptions extends Omit<ReadOptions, 'onProgress'> {
+interface ImportOptions extends Omit<ReadOptions, 'onProgress'> {
   plan: ImportPlan;
   contextId: string | null;
   /** Resolves once the server has answered, which keeps the parser from running ahead of it. */

@@ -1,6 +1,6 @@
 /**
  * Accessors for the sites' undocumented JSON. A missing or mistyped value reads as empty, so one
- * changed field costs that field and not the conversation.
+ * changed field drops only that field.
  */
 
 type Path = (string | number)[];

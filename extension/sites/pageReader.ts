@@ -5,7 +5,7 @@ import { joinBlocks } from './markdown';
 import { extractAnswerMarkdown, extractPromptText } from './messageText';
 import type { PageLayout } from './types';
 
-export interface PageState {
+interface PageState {
   isStreaming: boolean;
   /** Changes when the newest message does. */
   fingerprint: string;

@@ -16,7 +16,7 @@ import {
 import { createSitePage } from '../../tests/fixtures/sitePage';
 import { readChat } from './readChat';
 
-function read(site, options, query = '') {
+function readFromSite(site, options, query = '') {
   const reader = SITE_READERS[site];
   const { getPage } = createSitePage(reader.getConversationUrl(PRICING_CHAT.id) + query, options);
   return readChat({
@@ -28,7 +28,7 @@ function read(site, options, query = '') {
 }
 
 async function readTexts(site, options) {
-  const { chat } = await read(site, options);
+  const { chat } = await readFromSite(site, options);
   return chat.turns.map(({ markdown }) => markdown);
 }
 
@@ -44,7 +44,7 @@ describe.each(Object.keys(SITE_READERS))('%s', (site) => {
   });
 
   test('without JSON, the turns on screen are read and marked partial', async () => {
-    const { chat } = await read(site, {
+    const { chat } = await readFromSite(site, {
       html: renderMessages(site, ['Is 2 * 3 six?', '<p>It <b>is</b>.</p>']),
     });
 
@@ -58,15 +58,17 @@ describe.each(Object.keys(SITE_READERS))('%s', (site) => {
   });
 
   test('a page without known markup is a failure', async () => {
-    expect((await read(site, { html: '<p>Redesigned</p>' })).status).toBe('failed');
+    expect((await readFromSite(site, { html: '<p>Redesigned</p>' })).status).toBe('failed');
   });
 });
 
 test.each(['chatgpt', 'gemini', 'deepseek', 'grok'])(
   '%s: a turn has the same id on the page as in JSON',
   async (site) => {
-    const fromJson = await read(site, { endpoint: SITE_ENDPOINTS[site](PRICING_CHAT) });
-    const fromPage = await read(site, { html: renderMessages(site, PRICING_CHAT.messages) });
+    const fromJson = await readFromSite(site, { endpoint: SITE_ENDPOINTS[site](PRICING_CHAT) });
+    const fromPage = await readFromSite(site, {
+      html: renderMessages(site, PRICING_CHAT.messages),
+    });
 
     expect(fromPage.chat.turns.map(({ id }) => id)).toEqual(
       fromJson.chat.turns.map(({ id }) => id),
@@ -75,7 +77,7 @@ test.each(['chatgpt', 'gemini', 'deepseek', 'grok'])(
 );
 
 test('equal prompts on a page without ids stay separate turns', async () => {
-  const { chat } = await read('claude', {
+  const { chat } = await readFromSite('claude', {
     html: renderMessages('claude', ['continue', 'More', 'continue', 'More']),
   });
 
@@ -88,7 +90,7 @@ test('a chat that its JSON marks as temporary is not read from the page either',
     is_temporary_chat: true,
   }));
 
-  const result = await read('chatgpt', {
+  const result = await readFromSite('chatgpt', {
     endpoint,
     html: renderMessages('chatgpt', PRICING_CHAT.messages),
   });
@@ -97,7 +99,7 @@ test('a chat that its JSON marks as temporary is not read from the page either',
 });
 
 test('the stored link has no query', async () => {
-  const { chat } = await read(
+  const { chat } = await readFromSite(
     'chatgpt',
     { endpoint: SITE_ENDPOINTS.chatgpt(PRICING_CHAT) },
     '?prompt=secret',
@@ -131,20 +133,20 @@ test('Gemini: the candidate that the chat continued from is kept', async () => {
 test('Perplexity: a thread whose paging does not advance is not stored as complete', async () => {
   const endpoint = () => ({ ...buildPerplexityThread(PRICING_CHAT), has_next_page: true });
 
-  expect((await read('perplexity', { endpoint })).status).toBe('failed');
+  expect((await readFromSite('perplexity', { endpoint })).status).toBe('failed');
 });
 
 test('Perplexity: an incognito thread is recognised before its paging can fail', async () => {
   const thread = { ...buildPerplexityThread(PRICING_CHAT), has_next_page: true };
   thread.entries[0].privacy_state = 'INCOGNITO';
 
-  expect((await read('perplexity', { endpoint: () => thread })).status).toBe('temporary');
+  expect((await readFromSite('perplexity', { endpoint: () => thread })).status).toBe('temporary');
 });
 
 test('Perplexity: a title that repeats a long prompt is shortened', async () => {
   const thread = buildPerplexityThread({ ...PRICING_CHAT, title: 'a'.repeat(400) });
 
-  const { chat } = await read('perplexity', { endpoint: () => thread });
+  const { chat } = await readFromSite('perplexity', { endpoint: () => thread });
 
   expect(chat.title).toBe(`${'a'.repeat(80)}…`);
 });

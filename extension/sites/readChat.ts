@@ -5,7 +5,7 @@ import { readPageTurns } from './pageReader';
 import { SiteRequestError } from './requests';
 import type { Conversation, PageAccess, SiteReader } from './types';
 
-export interface ReadRequest {
+interface ReadRequest {
   reader: SiteReader;
   conversationId: string;
   page: PageAccess;

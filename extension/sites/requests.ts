@@ -5,7 +5,7 @@ const DEFAULT_RETRY_DELAY_MS = 60_000;
 
 export class SiteRequestError extends Error {
   readonly status: number;
-  /** How long the site asked to be left alone; 0 unless status is 429. */
+  /** The delay from Retry-After; 0 unless status is 429. */
   readonly retryDelayMs: number;
 
   constructor(response: Response) {

@@ -13,7 +13,7 @@ import type { SyncFailure } from '../../common/sync/loop';
 import type { OutboxEntry } from '../../common/sync/outbox';
 import { broadcastChange } from './changes';
 
-export type StoredItem = Chat | Bookmark | TabSession;
+type StoredItem = Chat | Bookmark | TabSession;
 
 export interface QueuedEntry extends OutboxEntry {
   /** Names the entry in the popup. */

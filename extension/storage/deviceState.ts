@@ -3,13 +3,13 @@ import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import type { ChatSite } from '../../common/api/types';
 import { broadcastChange } from './changes';
 
-export interface Pairing {
+interface Pairing {
   accountId: string;
   /** Null once the server has refused it. */
   token: string | null;
 }
 
-export interface DeviceState {
+interface DeviceState {
   pairing: Pairing | null;
   disabledSites: ChatSite[];
 }

@@ -90,9 +90,3 @@ export async function readLibrary(): Promise<Library | null> {
     queuedMutations,
   };
 }
-
-/** Returns the id of every chat, bookmark and session on the server, those in Trash included. */
-export async function listSavedItemIds(accountId: string): Promise<Set<string>> {
-  const database = await openDatabase(accountId);
-  return new Set(await database.getAllKeys('items').finally(() => database.close()));
-}

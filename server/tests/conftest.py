@@ -80,18 +80,18 @@ def session_factory(app, anonymous_client):
 
 @pytest.fixture
 def add_user(session_factory):
-    def add():
+    def insert_user():
         with session_factory.begin() as db_session:
             return create_user(db_session, email=f"{uuid4().hex}@example.com")
 
-    return add
+    return insert_user
 
 
 @pytest.fixture
 def create_client(app, anonymous_client, session_factory, settings):
     """Return a function that signs a user in. All clients share the app's event loop."""
 
-    def create(user, *, scope=AuthScope.APP):
+    def sign_in_client(user, *, scope=AuthScope.APP):
         with session_factory.begin() as db_session:
             token = issue_token(
                 db_session, settings=settings, user=user, scope=scope, device_name="Test device"
@@ -100,7 +100,7 @@ def create_client(app, anonymous_client, session_factory, settings):
         client.portal = anonymous_client.portal
         return client
 
-    return create
+    return sign_in_client
 
 
 @pytest.fixture

@@ -24,25 +24,25 @@ function startListener(status = 200) {
       return () => (timer.callback = null);
     },
   });
-  const waitForChangeCount = (count: number) =>
+  const expectChangeCount = (count: number) =>
     vi.waitFor(() => expect(onChange).toHaveBeenCalledTimes(count));
-  return { streams, timer, stop, waitForChangeCount };
+  return { streams, timer, stop, expectChangeCount };
 }
 
 test('a changed event that arrives in two chunks requests a sync', async () => {
-  const { streams, waitForChangeCount } = startListener();
-  await waitForChangeCount(1);
+  const { streams, expectChangeCount } = startListener();
+  await expectChangeCount(1);
 
   streams[0]!.enqueue(new TextEncoder().encode(': ping\n\nevent: chan'));
   streams[0]!.enqueue(new TextEncoder().encode('ged\ndata: {}\n\n'));
 
-  await waitForChangeCount(2);
+  await expectChangeCount(2);
 });
 
 test('a stream that ends is opened again', async () => {
-  const { streams, timer, waitForChangeCount } = startListener();
+  const { streams, timer, expectChangeCount } = startListener();
   streams[0]!.close();
-  await waitForChangeCount(2);
+  await expectChangeCount(2);
 
   timer.callback!();
 
@@ -50,25 +50,25 @@ test('a stream that ends is opened again', async () => {
 });
 
 test('a silent stream is dropped, which requests a sync', async () => {
-  const { timer, waitForChangeCount } = startListener();
-  await waitForChangeCount(1);
+  const { timer, expectChangeCount } = startListener();
+  await expectChangeCount(1);
 
   timer.callback!();
 
-  await waitForChangeCount(2);
+  await expectChangeCount(2);
 });
 
 test('a 401 ends the reconnecting', async () => {
-  const { timer, waitForChangeCount } = startListener(401);
+  const { timer, expectChangeCount } = startListener(401);
 
-  await waitForChangeCount(1);
+  await expectChangeCount(1);
 
   expect(timer.callback).toBeNull();
 });
 
 test('stopping leaves no timer', async () => {
-  const { timer, stop, waitForChangeCount } = startListener();
-  await waitForChangeCount(1);
+  const { timer, stop, expectChangeCount } = startListener();
+  await expectChangeCount(1);
 
   stop();
 

@@ -6,12 +6,12 @@ import { getBackoffDelayMs, startTimeout, type StartTimer } from '../../common/s
 const IDLE_TIMEOUT_MS = 75_000;
 
 /** The part of fetch that is needed. On a phone it is expo/fetch, which can stream. */
-export type StreamingFetch = (
+type StreamingFetch = (
   url: string,
   init: { headers: Record<string, string>; signal: AbortSignal },
 ) => Promise<{ status: number; body: ReadableStream<Uint8Array> | null }>;
 
-export interface SyncEventOptions {
+interface SyncEventOptions {
   fetch: StreamingFetch;
   baseUrl: string;
   token: string;
@@ -60,17 +60,17 @@ export function listenToSyncEvents(options: SyncEventOptions): () => void {
     return response?.status ?? null;
   }
 
-  async function connect(): Promise<void> {
+  async function connectAndScheduleRetry(): Promise<void> {
     const status = await openStream();
     if (isStopped) return;
     // The sync finds out whether the server is down or the token is revoked, and reports it.
     if (status === 200 || status === 401) onChange();
     if (status === 401) return cancelTimer();
-    restartTimer(() => void connect(), getBackoffDelayMs(failureCount));
+    restartTimer(() => void connectAndScheduleRetry(), getBackoffDelayMs(failureCount));
     failureCount += 1;
   }
 
-  void connect();
+  void connectAndScheduleRetry();
   return () => {
     isStopped = true;
     cancelTimer();

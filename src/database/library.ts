@@ -9,7 +9,7 @@ import { migrateDatabase } from './migrations';
 import { initializeSyncState } from './syncState';
 import { createSyncStore } from './syncStore';
 
-export interface LibraryOptions {
+interface LibraryOptions {
   databaseFiles: DatabaseFiles;
   /** Carries the account's token. */
   api: ApiClient;
@@ -34,7 +34,7 @@ export interface Library {
   erase(): Promise<void>;
 }
 
-export function getDatabaseName(accountId: string): string {
+function getDatabaseName(accountId: string): string {
   return `carrel-${accountId}.db`;
 }
 

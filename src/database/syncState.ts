@@ -5,7 +5,7 @@ import { replayAccountMutations } from '../../common/sync/replay';
 import type { SqlExecutor } from '../services/database';
 import { countUnsyncedRecords, loadEntries, type UnsyncedCounts } from './outbox';
 
-export interface SyncState {
+interface SyncState {
   cursor: number;
   isFirstSyncComplete: boolean;
   /** As the server last sent it. */

@@ -4,7 +4,7 @@ import { getDeviceState, setDeviceState } from '../database/deviceState';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useLibrary } from './useLibrary';
 
-export interface DeviceState<Value> {
+interface DeviceState<Value> {
   /** Null if nothing is stored, and undefined while loading. */
   value: Value | null | undefined;
   /** Stores what update returns for the stored value, in one transaction. Null removes it. */

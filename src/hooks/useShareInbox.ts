@@ -39,13 +39,13 @@ async function collectShare(services: Services): Promise<void> {
 /** Stores what another app shared, at launch and whenever the app is opened again. */
 export function useShareCollector(): void {
   const services = useServices();
-  const collect = (): Promise<void> => collectShare(services).catch(showError);
-  const collectInEffect = useEffectEvent(collect);
+  const storeShare = (): Promise<void> => collectShare(services).catch(showError);
+  const storeShareInEffect = useEffectEvent(storeShare);
 
-  useAppState((isActive) => isActive && collect());
+  useAppState((isActive) => isActive && storeShare());
   useEffect(() => {
-    void collectInEffect();
-    return services.device.subscribeToLinks(() => collectInEffect());
+    void storeShareInEffect();
+    return services.device.subscribeToLinks(() => storeShareInEffect());
   }, [services]);
 }
 

@@ -5,7 +5,7 @@ import { getSyncProgress, type SyncProgress } from '../database/syncState';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useLibrary } from './useLibrary';
 
-export interface LibrarySyncStatus extends SyncStatus, SyncProgress {
+interface LibrarySyncStatus extends SyncStatus, SyncProgress {
   /** True without a network, and when the server is down or slow. */
   isOffline: boolean;
   syncNow: () => Promise<SyncStatus>;

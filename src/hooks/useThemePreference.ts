@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { ColorScheme } from '../../common/colors';
 import { useServices } from './useServices';
 
-export type ThemePreference = ColorScheme | 'system';
+type ThemePreference = ColorScheme | 'system';
 
 const PREFERENCE_KEY = 'theme';
 

@@ -6,7 +6,11 @@ import { buildChat, buildNote, buildTurns } from '../support/records';
 import type { TestClient } from '../support/testClient';
 import { storeSyncedItems, test } from './fixtures';
 
-async function search(client: TestClient, query: string, filter: Partial<LocalSearchRequest> = {}) {
+async function findResults(
+  client: TestClient,
+  query: string,
+  filter: Partial<LocalSearchRequest> = {},
+) {
   return (await client.read((sql) => searchItems(sql, { ...filter, query }))).results;
 }
 
@@ -42,7 +46,7 @@ test.for([
 ] as const)('in "%s", the query %s highlights %j', async ([body, query, expected], { client }) => {
   await client.createNote({ title: '', body });
 
-  expect((await search(client, query)).map(getHighlightedText)).toEqual([expected]);
+  expect((await findResults(client, query)).map(getHighlightedText)).toEqual([expected]);
 });
 
 test.for([
@@ -55,21 +59,23 @@ test.for([
 ] as const)('in "%s", the query %s finds nothing', async ([body, query], { client }) => {
   await client.createNote({ title: '', body });
 
-  expect(await search(client, query)).toEqual([]);
+  expect(await findResults(client, query)).toEqual([]);
 });
 
 test('terms may be spread over the title and several turns', async ({ client }) => {
   const turns = buildTurns(['about herons', 'and egrets']);
   await storeSyncedItems(client, [buildChat({ title: 'Birds', turns })]);
 
-  expect(await search(client, 'birds herons egrets')).toHaveLength(1);
+  expect(await findResults(client, 'birds herons egrets')).toHaveLength(1);
 });
 
 test('a chat result names the turn that matches', async ({ client }) => {
   const turns = buildTurns([...Array(70).fill('nothing here'), 'a heron']);
   await storeSyncedItems(client, [buildChat({ turns })]);
 
-  expect(await search(client, 'heron')).toMatchObject([{ turnId: 'turn-70', snippet: 'a heron' }]);
+  expect(await findResults(client, 'heron')).toMatchObject([
+    { turnId: 'turn-70', snippet: 'a heron' },
+  ]);
 });
 
 test.for([
@@ -79,7 +85,7 @@ test.for([
   const turns = buildTurns(['A **heron** in [the guide](https://birds.example)']);
   await storeSyncedItems(client, [buildChat({ turns })]);
 
-  expect(await search(client, query)).toMatchObject([{ snippet }]);
+  expect(await findResults(client, query)).toMatchObject([{ snippet }]);
 });
 
 test('a turn that a recapture added is found', async ({ client }) => {
@@ -88,7 +94,7 @@ test('a turn that a recapture added is found', async ({ client }) => {
 
   await storeSyncedItems(client, [{ ...chat, turns: buildTurns(['first', 'a heron']) }]);
 
-  expect(await search(client, 'heron')).toHaveLength(1);
+  expect(await findResults(client, 'heron')).toHaveLength(1);
 });
 
 test.for([
@@ -105,13 +111,13 @@ test.for([
   ];
   await client.createTabSession({ title: 'Trip', note: 'For the weekend', links });
 
-  expect(await search(client, query)).toMatchObject([{ snippet }]);
+  expect(await findResults(client, query)).toMatchObject([{ snippet }]);
 });
 
 test('a match deep in a long text is inside a short snippet', async ({ client }) => {
   await client.createNote({ title: '', body: `${'📚'.repeat(999)}heron${'📚'.repeat(999)}` });
 
-  const [result] = await search(client, 'heron');
+  const [result] = await findResults(client, 'heron');
 
   expect(result!.snippet).toMatch(/^…(📚){1,30}heron(📚){1,80}…$/u);
 });
@@ -120,7 +126,10 @@ test('an older title match precedes a newer body match', async ({ client }) => {
   const titleMatch = buildNote({ title: 'Heron', createdAt: '2020-01-01T00:00:00.000Z' });
   await storeSyncedItems(client, [titleMatch, buildNote({ title: 'Other', body: 'heron' })]);
 
-  expect(await search(client, 'heron')).toMatchObject([{ title: 'Heron' }, { title: 'Other' }]);
+  expect(await findResults(client, 'heron')).toMatchObject([
+    { title: 'Heron' },
+    { title: 'Other' },
+  ]);
 });
 
 test('text that an edit removed is not found', async ({ client }) => {
@@ -128,7 +137,7 @@ test('text that an edit removed is not found', async ({ client }) => {
 
   await client.updateItem(noteId, { body: 'egret' });
 
-  expect(await search(client, 'heron')).toEqual([]);
+  expect(await findResults(client, 'heron')).toEqual([]);
 });
 
 test('a deleted item is not found', async ({ client }) => {
@@ -136,7 +145,7 @@ test('a deleted item is not found', async ({ client }) => {
 
   await client.deleteItems([noteId]);
 
-  expect(await search(client, 'heron')).toEqual([]);
+  expect(await findResults(client, 'heron')).toEqual([]);
 });
 
 test("a purged item's text does not match the next item", async ({ client }) => {
@@ -144,7 +153,7 @@ test("a purged item's text does not match the next item", async ({ client }) => 
 
   await client.createNote({ title: 'egret', body: '' });
 
-  expect(await search(client, 'heron')).toEqual([]);
+  expect(await findResults(client, 'heron')).toEqual([]);
 });
 
 test('type and context filters both apply', async ({ client }) => {
@@ -153,7 +162,9 @@ test('type and context filters both apply', async ({ client }) => {
   await client.createNote({ title: 'heron', body: '' });
   await client.createBookmark({ title: 'heron', url: 'https://example.com', contextId });
 
-  expect(await search(client, 'heron', { types: ['note'], contextId })).toMatchObject([{ itemId }]);
+  expect(await findResults(client, 'heron', { types: ['note'], contextId })).toMatchObject([
+    { itemId },
+  ]);
 });
 
 test('pages hold every match once', async ({ client }) => {
@@ -162,8 +173,8 @@ test('pages hold every match once', async ({ client }) => {
   );
   await storeSyncedItems(client, notes);
 
-  const firstPage = await search(client, 'heron');
-  const secondPage = await search(client, 'heron', { offset: SEARCH_PAGE_SIZE });
+  const firstPage = await findResults(client, 'heron');
+  const secondPage = await findResults(client, 'heron', { offset: SEARCH_PAGE_SIZE });
 
   const foundIds = [...firstPage, ...secondPage].map((result) => result.itemId);
   expect(foundIds.sort()).toEqual(notes.map((note) => note.id).sort());

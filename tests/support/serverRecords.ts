@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { ApiClient } from '../../common/api/client';
 import type { AuthSession, Item, TabSession } from '../../common/api/types';
-import { FREE_ITEM_LIMIT } from '../../common/limits';
+import { FREE_ITEM_LIMIT, MAX_PUSH_MUTATION_COUNT } from '../../common/limits';
 import { pullPage, pushMutations } from '../../common/sync/requests';
 import { createTabs } from '../../common/sync/tabs';
 import type { MutationContent } from '../../src/database/actions/writer';
@@ -19,6 +19,16 @@ export function pushContents(api: ApiClient, contents: MutationContent[]) {
     updatedAt,
   }));
   return pushMutations(api, mutations, REQUEST_OPTIONS);
+}
+
+export async function pushItems(api: ApiClient, items: Item[]) {
+  for (let start = 0; start < items.length; start += MAX_PUSH_MUTATION_COUNT) {
+    const batch = items.slice(start, start + MAX_PUSH_MUTATION_COUNT);
+    await pushContents(
+      api,
+      batch.map((item) => ({ kind: 'createItem', item })),
+    );
+  }
 }
 
 /** Returns the live items of one type, in the order of their last change. */
@@ -71,10 +81,7 @@ export async function pushContext(api: ApiClient, name: string, colour = '#6BA3D
 /** Fills an empty free account to its item limit. */
 export async function fillFreeAccount(api: ApiClient) {
   const notes = Array.from({ length: FREE_ITEM_LIMIT }, () => buildNote());
-  await pushContents(
-    api,
-    notes.map((item) => ({ kind: 'createItem', item })),
-  );
+  await pushItems(api, notes);
 }
 
 /** Returns the URLs of each live session. */
@@ -93,11 +100,4 @@ export async function revokeExtensions(api: ApiClient) {
   for (const { id, scope } of authSessions) {
     if (scope === 'extension') await api.delete(`/auth/sessions/${id}`);
   }
-}
-
-export function pushItems(api: ApiClient, items: Item[]) {
-  return pushContents(
-    api,
-    items.map((item) => ({ kind: 'createItem', item })),
-  );
 }

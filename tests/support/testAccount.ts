@@ -2,11 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createApiClient } from '../../common/api/client';
 import type { Item } from '../../common/api/types';
-import { MAX_PUSH_MUTATION_COUNT } from '../../common/limits';
-
 import { createDevApi } from '../../dev/devApi';
-import type { MutationContent } from '../../src/database/actions/writer';
-import { pushContents } from './serverRecords';
+import { pushItems } from './serverRecords';
 import { createTestClient } from './testClient';
 
 /** A new account on the real server at baseUrl. */
@@ -16,18 +13,10 @@ export async function createTestAccount(baseUrl: string) {
   const signIn = await devApi.signIn(email);
   const api = createApiClient({ baseUrl, token: signIn.token });
 
-  /** Pushes without a local database, as another device would. */
-  async function push(contents: MutationContent[]) {
-    for (let start = 0; start < contents.length; start += MAX_PUSH_MUTATION_COUNT) {
-      await pushContents(api, contents.slice(start, start + MAX_PUSH_MUTATION_COUNT));
-    }
-  }
-
   return {
     api,
     signIn,
-    push,
-    pushItems: (items: Item[]) => push(items.map((item) => ({ kind: 'createItem', item }))),
+    pushItems: (items: Item[]) => pushItems(api, items),
     signInAgain: () => devApi.signIn(email),
     upgrade: () => devApi.updateAccount(email, { plan: 'pro' }),
     createClient: (options: Parameters<typeof createTestClient>[0] = {}) =>

@@ -9,7 +9,7 @@ import { buildChat, buildTurns } from '../support/records';
 import { DAY_MS, dropResponse, HOUR_MS, sendRequest } from '../support/testClient';
 import { syncInOrder, test } from './fixtures';
 
-const link = (path: string) => ({ url: `https://example.com/${path}` });
+const buildLink = (path: string) => ({ url: `https://example.com/${path}` });
 
 test('check 9: an offline note is local, then syncs to another device', async ({
   clientA,
@@ -26,7 +26,7 @@ test('check 9: an offline note is local, then syncs to another device', async ({
 
 test('S1: a new client receives 3 sessions and deletes none', async ({ clientA, clientB }) => {
   for (const title of ['a', 'b', 'c'])
-    await clientA.createTabSession({ title, links: [link(title)] });
+    await clientA.createTabSession({ title, links: [buildLink(title)] });
 
   await syncInOrder(clientA, clientB, clientA);
 
@@ -70,14 +70,16 @@ test('S4: concurrent edits keep both bodies and both tabs', async ({ clientA, cl
   const sessionId = await clientA.createTabSession({ title: '', links: [] });
   await syncInOrder(clientA, clientB);
   await clientA.updateItem(noteId, { body: 'from A' });
-  await clientA.addTabs(sessionId, [link('a')]);
+  await clientA.addTabs(sessionId, [buildLink('a')]);
   await clientB.updateItem(noteId, { body: 'from B' });
-  await clientB.addTabs(sessionId, [link('b')]);
+  await clientB.addTabs(sessionId, [buildLink('b')]);
 
   await syncInOrder(clientA, clientB, clientA);
 
   expect((await clientA.loadNotes()).map((note) => note.body).sort()).toEqual(['from A', 'from B']);
-  expect(await clientA.getItem(sessionId)).toMatchObject({ tabs: [link('a'), link('b')] });
+  expect(await clientA.getItem(sessionId)).toMatchObject({
+    tabs: [buildLink('a'), buildLink('b')],
+  });
   expect(await clientA.read(listConflictCopies)).toMatchObject([{ syncState: 'conflict' }]);
 });
 

@@ -127,3 +127,9 @@ export function createRecordingFixture() {
     },
   };
 }
+
+export async function startRecording() {
+  const fixture = createRecordingFixture();
+  await fixture.record();
+  return fixture;
+}

@@ -52,7 +52,7 @@ def complete_voice_note(
 ) -> None:
     """Add what a push cannot: the audio and the summary."""
     note = get_voice_note(db_session, user_id=user.id, note_id=item["id"])
-    media_store.write(generate_wav(note.transcript), user_id=user.id, note_id=note.id)
+    media_store.write_recording(generate_wav(note.transcript), user_id=user.id, note_id=note.id)
     note.audio_key = str(note.id)
     note.upload_state = UploadState.UPLOADED
     note.summary = item.get("summary")

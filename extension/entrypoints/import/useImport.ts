@@ -24,7 +24,7 @@ export interface ImportResult {
   errorText: string | null;
 }
 
-export type ImportState =
+type ImportState =
   | { step: 'choosing'; failure: { fileNames: string; text: string } | null }
   | { step: 'scanning'; files: File[]; fraction: number }
   | { step: 'reviewing'; prepared: PreparedImport }

@@ -44,7 +44,7 @@ def generate_files(
         stem = file_names.reserve_stem(directory=directory, title=item.title)
         audio_name = None
         if item.type is ItemType.VOICE and (
-            audio_path := media_store.find(user_id=reader.user_id, note_id=item.id)
+            audio_path := media_store.find_recording(user_id=reader.user_id, note_id=item.id)
         ):
             archive_path = stem + audio_path.suffix
             audio_name = PurePosixPath(archive_path).name

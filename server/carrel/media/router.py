@@ -84,7 +84,7 @@ async def upload_recording(
     responses={200: {"content": {WAV_MEDIA_TYPE: {"schema": BINARY_SCHEMA}}}},
 )
 def download_recording(key: OwnRecording, media_store: AppMediaStore) -> FileResponse:
-    path = media_store.find(user_id=key.user_id, note_id=key.note_id)
+    path = media_store.find_recording(user_id=key.user_id, note_id=key.note_id)
     if path is None:
         raise NotFoundError(f"audioKey={key.note_id} has no uploaded recording")
     return FileResponse(path, media_type=WAV_MEDIA_TYPE)

@@ -26,12 +26,12 @@ MAX_STAGED_FILE_AGE_SECONDS = 60 * 60
 class MediaStore:
     directory: Path
 
-    def find(self, *, user_id: UUID, note_id: UUID) -> Path | None:
+    def find_recording(self, *, user_id: UUID, note_id: UUID) -> Path | None:
         path = self._get_path(user_id, note_id)
         return path if path.is_file() else None
 
     @asynccontextmanager
-    async def stage(
+    async def stage_recording(
         self, chunks: AsyncIterable[bytes], *, user_id: UUID, note_id: UUID
     ) -> AsyncIterator[Path]:
         """Write chunks to a temporary file, which is deleted on exit unless it was published."""
@@ -47,7 +47,7 @@ class MediaStore:
             with suppress(FileNotFoundError):
                 await aiofiles.os.remove(staged_path)
 
-    def publish(self, staged_path: Path, *, user_id: UUID, note_id: UUID) -> None:
+    def publish_recording(self, staged_path: Path, *, user_id: UUID, note_id: UUID) -> None:
         """Make a staged file the note's recording, atomically and durably."""
         staged_path.replace(self._get_path(user_id, note_id))
         directory_descriptor = os.open(staged_path.parent, os.O_RDONLY)
@@ -56,11 +56,11 @@ class MediaStore:
         finally:
             os.close(directory_descriptor)
 
-    def write(self, content: bytes, *, user_id: UUID, note_id: UUID) -> None:
+    def write_recording(self, content: bytes, *, user_id: UUID, note_id: UUID) -> None:
         """Store a recording that is already in memory."""
         staged_path = self._create_staged_path(user_id, note_id)
         staged_path.write_bytes(content)
-        self.publish(staged_path, user_id=user_id, note_id=note_id)
+        self.publish_recording(staged_path, user_id=user_id, note_id=note_id)
 
     def delete(self, *, user_id: UUID, note_id: UUID) -> None:
         """Delete the note's recording, and any staged file that a killed process left."""

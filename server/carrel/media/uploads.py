@@ -69,12 +69,14 @@ async def store_recording(
             # A purge takes the same lock: either the note is gone here, or it sees the file.
             user = lock_user(db_session, user_id=user_id)
             note = get_voice_note(db_session, user_id=user_id, note_id=note_id)
-            media_store.publish(staged_path, user_id=user_id, note_id=note_id)
+            media_store.publish_recording(staged_path, user_id=user_id, note_id=note_id)
             note.audio_key = str(note_id)
             note.upload_state = UploadState.UPLOADED
             note.version = allocate_sync_version(user)
             notify_change(db_session, user_id=user_id)
 
     await require_complete_wav(file)
-    async with media_store.stage(read_chunks(file), user_id=user_id, note_id=note_id) as path:
+    async with media_store.stage_recording(
+        read_chunks(file), user_id=user_id, note_id=note_id
+    ) as path:
         await run_in_threadpool(publish_recording, path)

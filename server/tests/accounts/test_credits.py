@@ -32,12 +32,17 @@ def buy_pro(user, date, month_count=1):
     extend_pro(user, month_count=month_count, now=parse_date(date))
 
 
-def test_new_account_is_free_with_20_credits_and_private_defaults(client):
+def test_new_account_is_free_with_20_credits(client):
     account = client.get("/account").json()
 
     assert account["plan"] == "free"
     assert account["credits"]["monthlyRemaining"] == 20
     assert account["credits"]["purchasedRemaining"] == 0
+
+
+def test_new_account_has_ai_consent_and_weekly_backup_off(client):
+    account = client.get("/account").json()
+
     assert (account["aiConsent"], account["weeklyBackup"]) == (False, False)
 
 

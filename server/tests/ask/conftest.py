@@ -29,10 +29,10 @@ def executor(client, language_model):
 def start_held_request(client, language_model, executor):
     """Return a function that sends a request and returns its future once the model is writing."""
 
-    def start(*arguments, send=post_ask, **fields):
+    def start_request(*arguments, send=post_ask, **fields):
         language_model.hang_after(token_count=1)
         future = executor.submit(send, client, *arguments, **fields)
         assert language_model.has_paused.wait(timeout=30)
         return future
 
-    return start
+    return start_request

@@ -172,7 +172,7 @@ def test_preset_in_a_context_uses_it_when_the_question_matches_nothing(client):
 
 def test_question_about_one_item_reads_it_whole_and_nothing_else(client):
     chat = capture_chat(client, turns=build_turns("What is the rent?", "It is 900."))
-    create_note(client, body="Explain the rent to Dana.")
+    create_note(client, body="Explain the rent to the tenant.")
 
     sources = list_sources(client, "Explain the rent", item_ids=[chat["id"]])
 

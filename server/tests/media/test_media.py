@@ -237,8 +237,8 @@ def test_slow_uploads_hold_no_database_session(client, stream_upload):
 
 def test_delete_removes_only_the_notes_recording(tmp_path):
     store, user_id, deleted_id, kept_id = MediaStore(tmp_path), uuid4(), uuid4(), uuid4()
-    store.write(WAV, user_id=user_id, note_id=deleted_id)
-    store.write(WAV, user_id=user_id, note_id=kept_id)
+    store.write_recording(WAV, user_id=user_id, note_id=deleted_id)
+    store.write_recording(WAV, user_id=user_id, note_id=kept_id)
 
     store.delete(user_id=user_id, note_id=deleted_id)
 
@@ -260,8 +260,8 @@ def test_only_old_staged_files_count_as_abandoned(tmp_path):
 
 def test_delete_user_keeps_other_users_recordings(tmp_path):
     store, deleted_user_id, kept_user_id = MediaStore(tmp_path), uuid4(), uuid4()
-    store.write(WAV, user_id=deleted_user_id, note_id=uuid4())
-    store.write(WAV, user_id=kept_user_id, note_id=uuid4())
+    store.write_recording(WAV, user_id=deleted_user_id, note_id=uuid4())
+    store.write_recording(WAV, user_id=kept_user_id, note_id=uuid4())
 
     store.delete_user(user_id=deleted_user_id)
 

@@ -37,7 +37,7 @@ def run_production_api(database_url, authority, inbox, tmp_path_factory):
     """Return a context manager that runs carrel.main under uvicorn, with variables overridden."""
 
     @contextmanager
-    def run(**variables):
+    def run_api(**variables):
         directory = tmp_path_factory.mktemp("production")
         authority.cert_pem.write_to_path(directory / "authority.pem")
         environment = {
@@ -74,4 +74,4 @@ def run_production_api(database_url, authority, inbox, tmp_path_factory):
             finally:
                 process.kill()
 
-    return run
+    return run_api

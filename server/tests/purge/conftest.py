@@ -8,7 +8,7 @@ from carrel.library.models import Item
 
 @pytest.fixture
 def backdate_trash(session_factory, user):
-    def backdate(*, days):
+    def set_deletion_time(*, days):
         with session_factory.begin() as db_session:
             db_session.execute(
                 update(Item)
@@ -16,14 +16,14 @@ def backdate_trash(session_factory, user):
                 .values(deleted_at=datetime.now(UTC) - timedelta(days=days))
             )
 
-    return backdate
+    return set_deletion_time
 
 
 @pytest.fixture
 def find_tables(session_factory):
     """Return a function that lists every table in which any column contains a value."""
 
-    def find(value):
+    def list_matching_tables(value):
         with session_factory() as db_session:
             return [
                 table_name
@@ -34,4 +34,4 @@ def find_tables(session_factory):
                 )
             ]
 
-    return find
+    return list_matching_tables

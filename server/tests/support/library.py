@@ -233,5 +233,5 @@ def create_recorded_voice_note(client, media_store, *, audio=b"RIFF audio", **fi
     """Create a voice note, and put its audio directly into media_store."""
     voice_note = create_voice_note(client, **fields)
     user_id = UUID(client.get("/account").json()["id"])
-    media_store.write(audio, user_id=user_id, note_id=UUID(voice_note["id"]))
+    media_store.write_recording(audio, user_id=user_id, note_id=UUID(voice_note["id"]))
     return voice_note

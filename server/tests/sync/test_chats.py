@@ -55,13 +55,13 @@ def test_c3_capture_without_text_changes_no_turns(capture, fields):
 
 
 def test_c4_edited_prompt_replaces_the_abandoned_branch(capture):
-    capture(turns=build_turns("budget 50k", "small", "more", "no"), source_updated_at=LAST_WEEK)
+    capture(turns=build_turns("two rooms", "small", "more", "no"), source_updated_at=LAST_WEEK)
 
     result = capture(
-        turns=build_turns("budget 80k", "large", first_number=11), source_updated_at=YESTERDAY
+        turns=build_turns("five rooms", "large", first_number=11), source_updated_at=YESTERDAY
     )
 
-    assert get_texts(result) == ["budget 80k", "large"]
+    assert get_texts(result) == ["five rooms", "large"]
 
 
 def test_c8_older_export_changes_nothing(capture):

@@ -6,8 +6,8 @@ import { selectItemIds } from '../itemQueries';
 import { deleteItems } from './trash';
 import { diffFields, queueMutation, type Writer } from './writer';
 
-export type ContextChanges = Partial<Pick<Context, 'name' | 'colour' | 'isExcludedFromAi'>>;
-export type NewContext = ContextChanges & Pick<Context, 'name' | 'colour'>;
+type ContextChanges = Partial<Pick<Context, 'name' | 'colour' | 'isExcludedFromAi'>>;
+type NewContext = ContextChanges & Pick<Context, 'name' | 'colour'>;
 
 /** Returns the trimmed name, and throws unless the context contextId can have it. */
 async function requireName(writer: Writer, contextId: string, input: string): Promise<string> {

@@ -12,21 +12,21 @@ interface NewItem {
   contextId?: string | null;
 }
 
-export interface NewNote extends NewItem {
+interface NewNote extends NewItem {
   body: string;
 }
 
-export interface NewBookmark extends NewItem {
+interface NewBookmark extends NewItem {
   url: string;
   description?: string | null;
 }
 
-export interface NewTabSession extends NewItem {
+interface NewTabSession extends NewItem {
   note?: string;
   links: Link[];
 }
 
-export interface NewVoiceNote extends NewItem {
+interface NewVoiceNote extends NewItem {
   transcript: string;
   durationSec: number;
   /** The start of the recording; the time of the call by default. */

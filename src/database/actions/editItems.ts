@@ -9,7 +9,7 @@ import { diffFields, mutateItem, type Writer } from './writer';
 type ItemFields = Schemas['ItemFields'];
 
 /** The fields that the user can edit. normUrl follows url. */
-export interface ItemChanges {
+interface ItemChanges {
   title?: string;
   contextId?: string | null;
   body?: string;
@@ -21,7 +21,7 @@ export interface ItemChanges {
   durationSec?: number;
 }
 
-export type BaseValues = Omit<ItemChanges, 'conflictOfId'>;
+type BaseValues = Omit<ItemChanges, 'conflictOfId'>;
 
 function addNormUrl(values: ItemChanges): ItemFields {
   if (values.url === undefined) return values;

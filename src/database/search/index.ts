@@ -72,7 +72,7 @@ function createFilter(terms: string[], { types, contextId }: LocalSearchRequest)
 }
 
 /**
- * Walks the items from the newest, once for title matches and once for the others. Each walk ends
+ * Scans the items from the newest, once for title matches and once for the others. Each scan ends
  * when the page is full, so a term that is in most items costs no sort and no full scan.
  */
 function findMatches(

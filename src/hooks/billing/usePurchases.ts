@@ -7,7 +7,7 @@ import { useServices } from '../useServices';
 import { getPendingReceipts, isReceiptRefusal, queueReceipts, recordReceipt } from './receipts';
 
 /** 'paid' means that the store gave receipts; the server may not have recorded them yet. */
-export type PurchaseOutcome = 'paid' | 'cancelled' | 'deferred' | 'nothingToRestore';
+type PurchaseOutcome = 'paid' | 'cancelled' | 'deferred' | 'nothingToRestore';
 
 interface Purchases {
   start: (request: ProductId | 'restore') => void;

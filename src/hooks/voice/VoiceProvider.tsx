@@ -18,7 +18,7 @@ import { useAuth } from '../auth/useAuth';
 import { useLibrary } from '../useLibrary';
 import { useServices } from '../useServices';
 
-export interface VoiceLibrary {
+interface VoiceLibrary {
   dependencies: RecordingDependencies;
   transfers: AudioTransfers;
   /** Starts the recovery of cut-off recordings, once. Resolves when it has finished. */

@@ -8,12 +8,12 @@ import {
 import { useDeviceActions } from '../useDeviceActions';
 import { useServices } from '../useServices';
 
-export interface DictationProblem {
+interface DictationProblem {
   message: string;
   canOpenSettings: boolean;
 }
 
-export interface DictationControls {
+interface DictationControls {
   isListening: boolean;
   problem: DictationProblem | null;
   start: () => void;

@@ -10,7 +10,7 @@ export type LocalAudio =
   /** `unfinished`: the segments are here, and joining them failed. */
   | { state: 'unfinished' | 'missing' };
 
-export const WAVEFORM_BAR_COUNT = 160;
+const WAVEFORM_BAR_COUNT = 160;
 
 /** What this device holds of a note's audio. */
 export function useLocalAudio(noteId: string): UseQueryResult<LocalAudio> {

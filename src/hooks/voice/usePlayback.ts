@@ -5,9 +5,9 @@ import type { Playback, PlaybackStatus } from '../../services/voice/audioPlayer'
 import { useLocalAudio } from './useLocalAudio';
 import { useVoiceLibrary } from './VoiceProvider';
 
-export type PlaybackState = 'paused' | 'downloading' | 'playing' | 'downloadFailed' | 'playFailed';
+type PlaybackState = 'paused' | 'downloading' | 'playing' | 'downloadFailed' | 'playFailed';
 
-export interface PlaybackControls {
+interface PlaybackControls {
   state: PlaybackState;
   positionSec: number;
   rate: number;

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useVoiceLibrary } from './VoiceProvider';
 
-export type PendingUpload =
+type PendingUpload =
   | { state: 'waiting' | 'uploading' }
   | { state: 'failed'; nextAttemptAt: string; retry: () => Promise<void> };
 

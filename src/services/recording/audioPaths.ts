@@ -4,14 +4,14 @@
  */
 import type { AudioFileStore } from '../voice/audioFiles';
 
-export interface RecordingPaths {
+interface RecordingPaths {
   recording: string;
   /** The recording while it is joined or downloaded. */
   partialRecording: string;
   segmentDirectory: string;
 }
 
-export interface AudioEntry {
+interface AudioEntry {
   path: string;
   noteId: string;
 }

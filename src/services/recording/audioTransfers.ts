@@ -10,7 +10,7 @@ export interface TransferDependencies extends RecordingDependencies {
   token: string;
 }
 
-export interface TransferState {
+interface TransferState {
   /** The notes whose audio exists only on this device. */
   pendingUploads: VoiceNoteUpload[];
   uploadingNoteId: string | null;
@@ -18,7 +18,7 @@ export interface TransferState {
 
 const MINUTE_MS = 60_000;
 
-export function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number): number {
   if (failureCount === 1) return MINUTE_MS;
   return (failureCount === 2 ? 5 : 30) * MINUTE_MS;
 }

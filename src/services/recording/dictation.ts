@@ -30,7 +30,7 @@ export function startDictation(voice: VoiceServices, onText: (text: string) => v
     silenceTimeout = setTimeout(stop, delayMs);
   }
 
-  async function listen(): Promise<DictationOutcome> {
+  async function runDictation(): Promise<DictationOutcome> {
     if (!(await voice.recorder.requestPermission())) return 'microphoneDenied';
     const problem = await voice.recognizer.prepare();
     if (problem !== null) return problem;
@@ -53,5 +53,5 @@ export function startDictation(voice: VoiceServices, onText: (text: string) => v
     return reason;
   }
 
-  return { stop, ended: listen().catch(() => 'failed') };
+  return { stop, ended: runDictation().catch(() => 'failed') };
 }

@@ -43,7 +43,7 @@ export interface RecordingState {
   transcriptProblem: TranscriptProblem | null;
 }
 
-export const LEVEL_COUNT = 48;
+const LEVEL_COUNT = 48;
 
 const TICK_INTERVAL_MS = 250;
 const CHECKPOINT_INTERVAL_MS = 2_000;

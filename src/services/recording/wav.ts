@@ -2,7 +2,7 @@
 import type { AudioFileStore } from '../voice/audioFiles';
 
 export const SAMPLE_RATE = 16_000;
-export const BYTES_PER_SAMPLE = 2;
+const BYTES_PER_SAMPLE = 2;
 export const BYTES_PER_SECOND = SAMPLE_RATE * BYTES_PER_SAMPLE;
 
 const WAV_HEADER_BYTES = 44;
@@ -15,7 +15,7 @@ const MAX_AMPLITUDE = 0x8000;
 const SILENCE_DECIBELS = -50;
 
 /** The part of a file that holds samples. */
-export interface SampleRange {
+interface SampleRange {
   path: string;
   offset: number;
   byteCount: number;

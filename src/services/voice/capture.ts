@@ -17,7 +17,7 @@ export interface CaptureListener {
 /** Why on-device recognition cannot run. */
 export type RecognitionProblem = 'speechDenied' | 'speechUnsupported' | 'languageMissing';
 
-/** `ended` covers a requested stop and a recogniser that gave up on silence. */
+/** `ended` covers a requested stop and a recogniser that timed out on silence. */
 export type CaptureEndReason = 'ended' | 'interrupted' | 'failed' | RecognitionProblem;
 
 export interface Capture {

@@ -11,7 +11,7 @@ const ANDROID_SEGMENT_DURATION_MS = 5 * 60_000;
 /** Until a segment ends, Android keeps its samples in the cache directory under this name. */
 const ANDROID_TEMPORARY_FILE = /^temp_[\da-f-]{36}\.pcm$/;
 
-/** supportsOnDeviceRecognition vouches for the device's locale only, so no other is used. */
+/** supportsOnDeviceRecognition reports on the device's locale only, so no other is used. */
 function getDeviceLocale(): string {
   return getRecognitionLocale(Intl.DateTimeFormat().resolvedOptions().locale);
 }

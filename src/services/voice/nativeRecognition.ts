@@ -16,7 +16,7 @@ import {
 
 type RecognitionModule = typeof ExpoSpeechRecognitionModule;
 
-export interface RecognitionOptions {
+interface RecognitionOptions {
   locale: string;
   outputFile?: { directoryUri: string; name: string };
   /** Ends the capture at the first pause in speech after this time, or at twice this time. */
@@ -108,7 +108,7 @@ export function startRecognition(
   let resolveEnded: (reason: CaptureEndReason) => void;
   const ended = new Promise<CaptureEndReason>((resolve) => (resolveEnded = resolve));
 
-  function finish(): void {
+  function finishCapture(): void {
     clearTimeout(timeout);
     subscriptions.forEach((subscription) => subscription.remove());
     resolveEnded(endReason ?? 'ended');
@@ -123,7 +123,7 @@ export function startRecognition(
   function abortUnlessEnded(delayMs: number, reason: CaptureEndReason): void {
     replaceTimeout(() => {
       endReason ??= reason;
-      replaceTimeout(finish, END_TIMEOUT_MS);
+      replaceTimeout(finishCapture, END_TIMEOUT_MS);
       module.abort();
     }, delayMs);
   }
@@ -136,7 +136,7 @@ export function startRecognition(
   function stop(): void {
     if (isStopRequested) return;
     isStopRequested = true;
-    // On iOS a stop that overtakes the start is lost, and the microphone then stays open.
+    // On iOS a stop before the start has completed is ignored, and the microphone then stays open.
     if (startedAt !== null && endReason === null) stopModule();
   }
 
@@ -170,7 +170,7 @@ export function startRecognition(
     }),
     module.addListener('end', () => {
       // Android can emit the previous capture's `end` twice.
-      if (startedAt !== null || endReason !== null) finish();
+      if (startedAt !== null || endReason !== null) finishCapture();
     }),
   ];
 

@@ -27,10 +27,10 @@ export function startStreamCapture(
 
   function restartStallTimeout(): void {
     clearTimeout(stallTimeout);
-    stallTimeout = setTimeout(() => void finish('interrupted'), STALL_TIMEOUT_MS);
+    stallTimeout = setTimeout(() => void finishCapture('interrupted'), STALL_TIMEOUT_MS);
   }
 
-  async function finish(reason: CaptureEndReason): Promise<void> {
+  async function finishCapture(reason: CaptureEndReason): Promise<void> {
     if (isEnded) return;
     isEnded = true;
     // stop does nothing while start is pending.
@@ -44,13 +44,13 @@ export function startStreamCapture(
   }
 
   const subscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate, channels }) => {
-    if (sampleRate !== SAMPLE_RATE || channels !== 1) return void finish('failed');
+    if (sampleRate !== SAMPLE_RATE || channels !== 1) return void finishCapture('failed');
     const samples = new Uint8Array(data);
     restartStallTimeout();
     listener.onLevel(getPeakLevel(samples));
     pendingWrites = pendingWrites
       .then(() => writeSamples(samples))
-      .catch(() => void finish('failed'));
+      .catch(() => void finishCapture('failed'));
   });
 
   const startAttempt: Promise<void> = stream.start().then(
@@ -58,8 +58,8 @@ export function startStreamCapture(
       restartStallTimeout();
       listener.onStart();
     },
-    () => void finish('failed'),
+    () => void finishCapture('failed'),
   );
 
-  return { stop: () => void finish('ended'), ended };
+  return { stop: () => void finishCapture('ended'), ended };
 }

@@ -12,7 +12,7 @@ import { createMemoryDatabaseFiles } from '../../support/nodeDatabase';
 import type { Deployment } from './deployment';
 import { waitUntil } from './processes';
 
-export const QUESTION = 'Which vendors did I shortlist?';
+const QUESTION = 'Which vendors did I shortlist?';
 
 /**
  * Opens a new account in the app's real client: SQLite, the sync loop with its timers, and the
