@@ -23,5 +23,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/jestSetup.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/jestAfterEnv.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  // Each worker would compile React Native again, which costs more than the tests.
+  maxWorkers: 1,
   testTimeout: 60_000,
 };

@@ -19,7 +19,7 @@ export const PRESETS: Record<Preset, PresetDescription> = {
   actionPlan: { label: 'Action plan', icon: 'checkbox-outline', placeholder: 'A plan for what?' },
 };
 
-/** "Draft email: to Dana", or whichever of the two parts request has. */
+/** "Draft email: to the client", or whichever of the two parts request has. */
 export function formatQuestion({ preset, question }: QuestionRequest): string {
   return [preset && PRESETS[preset].label, question].filter(Boolean).join(': ');
 }
