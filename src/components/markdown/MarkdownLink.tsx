@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { sanitizeWebUrl } from '../../../common/url';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
+import { createThemedStyles } from '../../theme';
 
 interface MarkdownLinkProps {
   url: string;
@@ -11,6 +12,7 @@ interface MarkdownLinkProps {
 
 /** Only an http or https address is a link; any other is plain text. */
 export function MarkdownLink({ url, children }: MarkdownLinkProps): ReactElement {
+  const styles = useStyles();
   const { openUrl } = useDeviceActions();
   if (sanitizeWebUrl(url) === null) return <Text>{children}</Text>;
   return (
@@ -20,4 +22,6 @@ export function MarkdownLink({ url, children }: MarkdownLinkProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
+const useStyles = createThemedStyles((colors) => ({
+  link: { textDecorationLine: 'underline', textDecorationColor: colors.accentText },
+}));
