@@ -86,6 +86,19 @@ test('ask: answers', async ({ createAccount, devApi, openApp }) => {
   await captureState(page, 'ask', 'source-deleted');
 });
 
+test('ask: a client update', async ({ createAccount, openApp }) => {
+  const page = await openApp(await createAccount({ withDemoLibrary: true, aiConsent: true }));
+  await openTab(page, 'Ask');
+  await pressButton(page, /^Answer from/);
+  await page.getByRole('radio', { name: 'Northwind' }).click();
+  await page.getByRole('checkbox', { name: 'Client update' }).click();
+
+  await sendQuestion(page, 'cheapest vendor for 40 seats');
+  await waitForAnswers(page);
+  await expect(getVisibleText(page, '19 credits')).toBeVisible();
+  await captureState(page, 'ask', 'draft');
+});
+
 test('ask: questions without an answer', async ({ createAccount, devApi, openApp }) => {
   const account = await createAccount({ withDemoLibrary: true, aiConsent: true });
   const page = await openApp(account);

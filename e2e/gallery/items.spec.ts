@@ -1,6 +1,14 @@
 import { buildNote } from '../../tests/support/records';
 import { pushContents } from '../../tests/support/serverRecords';
-import { expect, getVisibleText, openItem, pressButton, test } from '../support/fixtures';
+import {
+  expect,
+  getVisibleText,
+  openItem,
+  pressButton,
+  searchFor,
+  setDevControls,
+  test,
+} from '../support/fixtures';
 import { captureAllSizes, captureState } from '../support/gallery';
 import { pushLongContent } from './longContent';
 
@@ -32,6 +40,9 @@ test('session, note and bookmark', async ({ openApp, createAccount }) => {
   await openItem(page, 'Pricing research');
   await expect(page.getByRole('link').first()).toBeVisible();
   await captureAllSizes(page, 'session', 'filled');
+  await pressButton(page, 'Options for Plans and pricing');
+  await captureState(page, 'session', 'tab-menu');
+  await page.keyboard.press('Escape');
   await pressButton(page, /^Restore/);
   await pressButton(page, 'Skip this tab');
   await expect(page.getByRole('button', { name: 'Start again' })).toBeVisible();
@@ -52,12 +63,29 @@ test('session, note and bookmark', async ({ openApp, createAccount }) => {
   await page.getByRole('radio', { name: 'Bookmarks' }).click();
   await openItem(page, 'Measuring recall');
   await expect(page.getByRole('button', { name: 'Open page' })).toBeVisible();
-  await captureState(page, 'bookmark', 'filled');
+  await captureAllSizes(page, 'bookmark', 'filled');
   await pressButton(page, 'More');
   await pressButton(page, 'Edit');
   await page.getByLabel('Address').fill('not an address');
   await pressButton(page, 'Save');
   await captureState(page, 'bookmark', 'error');
+});
+
+test('items, offline', async ({ openApp, createAccount }) => {
+  const page = await openApp(await createAccount({ withDemoLibrary: true }));
+  await expect(getVisibleText(page, 'Vendor shortlist')).toBeVisible();
+  await setDevControls(page, { isOffline: true });
+
+  for (const [title, screen] of [
+    ['Seat pricing for the pilot', 'chat'],
+    ['Pricing research', 'session'],
+    ['Measuring recall', 'bookmark'],
+  ] as const) {
+    await openItem(page, title);
+    await expect(page.getByRole('button', { name: 'More' })).toBeVisible();
+    await captureState(page, screen, 'offline');
+    await pressButton(page, 'Back');
+  }
 });
 
 test('long content', async ({ openApp, createAccount }) => {
@@ -81,6 +109,14 @@ test('long content', async ({ openApp, createAccount }) => {
   }
   await getVisibleText(page, 'Revenue chart').scrollIntoViewIfNeeded();
   await captureState(page, 'chat', 'markdown');
+
+  await pressButton(page, 'Back');
+  await searchFor(page, 'tender');
+  await expect(getVisibleText(page, /\d results/)).toBeVisible();
+  await captureState(page, 'search', 'long');
+  await openItem(page, 'Bookmark: A');
+  await expect(page.getByRole('button', { name: 'Open page' })).toBeVisible();
+  await captureState(page, 'bookmark', 'long');
 });
 
 test('conflict', async ({ openApp, createAccount }) => {

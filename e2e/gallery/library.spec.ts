@@ -3,6 +3,7 @@ import {
   expect,
   getVisibleText,
   openItem,
+  openTab,
   pressButton,
   relaunchApp,
   setDevControls,
@@ -46,15 +47,23 @@ test('library, filled', async ({ openApp, createAccount }) => {
 
   await pressButton(page, /^Context:/);
   await captureState(page, 'library', 'contexts');
+  await page.getByRole('radio', { name: 'No context' }).click();
+  await expect(getVisibleText(page, 'Vendor shortlist')).toBeHidden();
+  await captureState(page, 'library', 'no-context');
+  await pressButton(page, /^Context:/);
   await page.getByRole('radio', { name: 'All contexts' }).click();
 
-  await page.getByRole('button', { name: /^Pricing research/ }).click({ delay: 800 });
-  await captureState(page, 'library', 'selecting');
+  await pressButton(page, 'Select items');
+  await page.getByRole('checkbox', { name: /^Pricing research/ }).click();
+  await captureAllSizes(page, 'library', 'selecting');
   await pressButton(page, 'Delete selected items');
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   await captureState(page, 'library', 'undo');
-  await pressButton(page, 'Undo');
+});
 
+test('library and note, offline', async ({ openApp, createAccount }) => {
+  const page = await openApp(await createAccount({ withDemoLibrary: true }));
+  await expect(getVisibleText(page, 'Vendor shortlist')).toBeVisible();
   await setDevControls(page, { isOffline: true });
   await expect(getVisibleText(page, 'Offline – changes will sync')).toBeVisible();
   await captureState(page, 'library', 'offline');
@@ -68,7 +77,7 @@ test('library, filled', async ({ openApp, createAccount }) => {
 });
 
 test('library, over the limit', async ({ openApp, createAccount }) => {
-  const account = await createAccount();
+  const account = await createAccount({ email: 'free@example.com' });
   await fillFreeAccount(account.api);
   const page = await openApp(account);
   await pressButton(page, 'Add');
@@ -84,4 +93,12 @@ test('library, over the limit', async ({ openApp, createAccount }) => {
   await page.getByRole('radio', { name: 'Chats' }).click();
   await expect(getVisibleText(page, 'No chats here yet')).toBeVisible();
   await captureState(page, 'library', 'no-matches');
+
+  await openTab(page, 'Settings');
+  await expect(getVisibleText(page, '200 of 200')).toBeVisible();
+  await captureState(page, 'settings', 'over-limit');
+  await openTab(page, 'Library');
+  await pressButton(page, 'Upgrade');
+  await expect(getVisibleText(page, 'Pro annual')).toBeVisible();
+  await captureState(page, 'paywall', 'over-limit');
 });

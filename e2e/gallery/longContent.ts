@@ -1,4 +1,5 @@
 import type { ApiClient } from '../../common/api/client';
+import type { Item } from '../../common/api/types';
 import { buildChat, buildNote, buildTurns } from '../../tests/support/records';
 import { pushContents, pushContext, pushTabSession } from '../../tests/support/serverRecords';
 
@@ -21,7 +22,20 @@ const MARKDOWN = [
 /** Items with the longest titles and addresses, wide Markdown, and other scripts. */
 export async function pushLongContent(api: ApiClient) {
   const context = await pushContext(api, 'Framework agreement for the whole region');
-  const items = [
+  const { id, createdAt, updatedAt } = buildNote();
+  const items: Item[] = [
+    {
+      id,
+      type: 'bookmark',
+      createdAt,
+      updatedAt,
+      deletedAt: null,
+      contextId: null,
+      title: `Bookmark: ${LONG_TITLE}`,
+      url: LONG_URL,
+      normUrl: LONG_URL,
+      description: LONG_TITLE,
+    },
     buildNote({
       title: 'ملاحظات الاجتماع مع المورد',
       body: 'سنؤكد الأسعار الأسبوع المقبل بعد مراجعة العقد.',

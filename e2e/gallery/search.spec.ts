@@ -21,7 +21,7 @@ test('search', async ({ openApp, createAccount }) => {
   await expect(getVisibleText(page, /\d results/)).toBeVisible();
   await captureAllSizes(page, 'search', 'filled');
   await openItem(page, 'Seat pricing for the pilot');
-  await expect(page.getByRole('button', { name: 'Find in chat' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Copy code' })).toBeAttached();
   await captureState(page, 'chat', 'passage');
   await pressButton(page, 'Back');
 
@@ -42,8 +42,13 @@ test('search', async ({ openApp, createAccount }) => {
   await expect(getVisibleText(page, /Did you mean/)).toBeVisible();
   await captureState(page, 'search', 'no-results');
 
+  await page.route('**/search', (route) => route.fulfill({ status: 503 }));
+  await searchFor(page, 'pilot');
+  await expect(getVisibleText(page, /^Searching this device/)).toBeVisible();
+  await captureState(page, 'search', 'error');
+
   await setDevControls(page, { isOffline: true });
   await searchFor(page, 'security');
-  await expect(getVisibleText(page, /searching this device only/)).toBeVisible();
+  await expect(getVisibleText(page, /^Offline – searching/)).toBeVisible();
   await captureState(page, 'search', 'offline');
 });

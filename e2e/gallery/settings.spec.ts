@@ -14,7 +14,9 @@ import {
 import { captureAllSizes, captureState } from '../support/gallery';
 
 test('settings', async ({ openApp, createAccount }) => {
-  const page = await openApp(await createAccount({ withDemoLibrary: true, aiConsent: true }));
+  const page = await openApp(
+    await createAccount({ email: 'me@example.com', withDemoLibrary: true, aiConsent: true }),
+  );
   await openTab(page, 'Settings');
   await expect(getVisibleText(page, 'Free plan')).toBeVisible();
   await captureAllSizes(page, 'settings', 'filled');
@@ -38,6 +40,9 @@ test('settings', async ({ openApp, createAccount }) => {
   await pressButton(page, 'Show a pairing code');
   await expect(page.getByTestId('pairing-code')).toBeVisible();
   await captureState(page, 'devices', 'pairing');
+  await pressButton(page, 'Remove iPad');
+  await captureState(page, 'devices', 'remove');
+  await pressButton(page, 'Cancel');
 
   for (const [label, screen] of [
     ['Export', 'export'],
@@ -58,9 +63,12 @@ test('settings', async ({ openApp, createAccount }) => {
 });
 
 test('settings, offline', async ({ openApp, createAccount }) => {
-  const page = await openApp(await createAccount({ plan: 'pro', purchasedCredits: 40 }), {
-    isOffline: true,
+  const account = await createAccount({
+    email: 'pro@example.com',
+    plan: 'pro',
+    purchasedCredits: 40,
   });
+  const page = await openApp(account, { isOffline: true });
   await writeNote(page, 'Written offline');
   await openTab(page, 'Settings');
   await expect(getVisibleText(page, 'Pro plan')).toBeVisible();
@@ -82,6 +90,22 @@ test('settings, offline', async ({ openApp, createAccount }) => {
   await captureState(page, 'settings', 'unsynced');
 });
 
+test('export', async ({ openApp, createAccount }) => {
+  const page = await openApp(await createAccount());
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Export');
+  const releaseRequests = await holdRequests(page, '**/export*');
+  await pressButton(page, 'Export as ZIP');
+  await captureState(page, 'export', 'loading');
+
+  releaseRequests();
+  await expect(page.getByRole('button', { name: 'Export as ZIP' })).toBeVisible();
+  await page.route('**/export*', (route) => route.fulfill({ status: 500 }));
+  await pressButton(page, 'Export as ZIP');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureState(page, 'export', 'error');
+});
+
 test('trash', async ({ openApp, createAccount }) => {
   const account = await createAccount();
   for (const title of ['Old interview questions', 'Draft agenda']) {
@@ -97,6 +121,7 @@ test('trash', async ({ openApp, createAccount }) => {
   await expect(getVisibleText(page, 'Draft agenda')).toBeVisible();
   await captureState(page, 'trash', 'filled');
   await openItem(page, 'Draft agenda');
+  await captureState(page, 'trash', 'menu');
   await pressButton(page, 'Delete for good');
   await captureState(page, 'trash', 'confirm');
 });

@@ -24,4 +24,14 @@ test('share', async ({ openApp, createAccount }) => {
   });
   await expect(page.getByRole('button', { name: 'Save note' })).toBeVisible();
   await captureState(page, 'share', 'note');
+  await pressButton(page, 'Save note');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await setDevControls(page, {
+    incomingShare: `${'Supplier comparison 供应商比较 📦 '.repeat(6)}https://research.example/${'tenders/'.repeat(30)}`,
+    incomingLink: SHARE_LINK,
+  });
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(getVisibleText(page, 'Saved to your library')).toBeHidden();
+  await captureState(page, 'share', 'long');
 });

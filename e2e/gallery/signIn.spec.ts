@@ -33,3 +33,9 @@ test('sign-in', async ({ openApp }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureState(page, 'sign-in', 'error');
 });
+
+test('dev panel', async ({ openApp }) => {
+  const page = await openApp(null, { isPanelHidden: false, isPanelOpen: true });
+  await expect(getVisibleText(page, 'Dev panel')).toBeVisible();
+  await captureState(page, 'dev-panel', 'open');
+});

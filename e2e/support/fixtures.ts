@@ -16,6 +16,8 @@ export interface TestAccount extends SignInResponse {
 }
 
 interface AccountOptions extends AccountChanges {
+  /** Defaults to a random address. */
+  email?: string;
   withDemoLibrary?: boolean;
 }
 
@@ -38,13 +40,14 @@ const PREVIEW_ONLY_MESSAGES = [
   /^Blocked aria-hidden on an element/,
 ];
 
+const createRandomEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
+
 export const test = base.extend<Fixtures>({
   apiUrl: ({}, use) => use(process.env.E2E_API_URL!),
   devApi: ({ apiUrl }, use) => use(createDevApi(apiUrl)),
 
   createAccount: ({ apiUrl, devApi }, use) =>
-    use(async ({ withDemoLibrary, ...changes } = {}) => {
-      const email = `${randomUUID().slice(0, 8)}@example.com`;
+    use(async ({ email = createRandomEmail(), withDemoLibrary, ...changes } = {}) => {
       const { token } = await devApi.signIn(email, { withDemoLibrary, deviceName: 'iPad' });
       const account = await devApi.updateAccount(email, changes);
       return { email, token, account, api: createApiClient({ baseUrl: apiUrl, token }) };
