@@ -7,14 +7,25 @@ from datetime import timedelta
 from ipaddress import IPv6Address, ip_address, ip_network
 from math import ceil
 
-from sqlalchemy import case, func
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from carrel.auth.codes import hash_value
-from carrel.auth.models import RateLimitCounter
 from carrel.errors import CarrelError
 from carrel.settings import Settings
+
+INCREMENT_COUNTER = text("""
+    INSERT INTO rate_limit_counters AS counter (key_hash, request_count, expires_at)
+    VALUES (:key_hash, 1, now() + :window)
+    ON CONFLICT (key_hash) DO UPDATE SET
+        request_count = CASE
+            WHEN counter.expires_at > now() THEN counter.request_count + 1 ELSE 1
+        END,
+        expires_at = CASE
+            WHEN counter.expires_at > now() THEN counter.expires_at ELSE excluded.expires_at
+        END
+    RETURNING request_count, expires_at - now()
+""")
 
 
 class RateLimitedError(CarrelError):
@@ -30,22 +41,10 @@ def count_request(
     db_session: Session, *, settings: Settings, key: str, limit: int, window: timedelta
 ) -> None:
     """Count one request for key, and raise RateLimitedError if that exceeds limit in window."""
-    is_expired = RateLimitCounter.expires_at <= func.now()
-    window_end = func.now() + window
-    request_count, expires_at, now = db_session.execute(
-        insert(RateLimitCounter)
-        .values(key_hash=hash_value(key, settings=settings), request_count=1, expires_at=window_end)
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key_hash],
-            set_={
-                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
-                "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
-            },
-        )
-        .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at, func.now())
-    ).one()
+    parameters = {"key_hash": hash_value(key, settings=settings), "window": window}
+    request_count, remaining_time = db_session.execute(INCREMENT_COUNTER, parameters).one()
     if request_count > limit:
-        raise RateLimitedError(limit=limit, retry_after=expires_at - now)
+        raise RateLimitedError(limit=limit, retry_after=remaining_time)
 
 
 def get_client_network(host: str) -> str:

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from carrel.accounts.models import User
@@ -13,6 +13,16 @@ from carrel.errors import UnauthorizedError
 from carrel.settings import Settings
 
 ALGORITHM = "HS256"
+
+# Built once: every request runs it, and building it takes longer than running it.
+SELECT_CALLER = (
+    select(User, AuthSession)
+    .outerjoin(
+        AuthSession,
+        (AuthSession.user_id == User.id) & (AuthSession.id == bindparam("auth_session_id")),
+    )
+    .where(User.id == bindparam("user_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -53,13 +63,8 @@ def decode_token(token: str, *, settings: Settings) -> dict[str, str]:
 def authenticate_token(db_session: Session, *, settings: Settings, token: str) -> Caller:
     claims = decode_token(token, settings=settings)
     user_id = UUID(claims["sub"])
-    row = db_session.execute(
-        select(User, AuthSession)
-        .outerjoin(
-            AuthSession, (AuthSession.user_id == User.id) & (AuthSession.id == UUID(claims["sid"]))
-        )
-        .where(User.id == user_id)
-    ).one_or_none()
+    parameters = {"user_id": user_id, "auth_session_id": UUID(claims["sid"])}
+    row = db_session.execute(SELECT_CALLER, parameters).one_or_none()
     if row is None:
         raise create_missing_user_error(db_session, user_id=user_id)
     user, auth_session = row
