@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { NO_CONTEXT_ID } from '../database/types';
 import { useContexts } from '../hooks/useContexts';
+import { NO_CONTEXT_ID } from '../hooks/useItems';
 import { Chip } from './Chip';
 import { ContextPickerSheet } from './ContextPickerSheet';
 

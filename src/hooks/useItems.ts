@@ -13,6 +13,8 @@ import type { ItemDetail, ItemFilter, ItemSummary } from '../database/types';
 import { useDatabaseQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
 import { useLibrary } from './useLibrary';
 
+export { NO_CONTEXT_ID } from '../database/types';
+
 /** The live items, newest first. */
 export function useItems(filter: ItemFilter = {}): UseInfiniteQueryResult<ItemSummary[]> {
   return usePagedDatabaseQuery(['items', filter], (sql, cursor) => listItems(sql, filter, cursor));

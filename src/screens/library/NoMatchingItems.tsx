@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import type { ItemType } from '../../../common/api/types';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { NO_CONTEXT_ID } from '../../database/types';
+import { NO_CONTEXT_ID } from '../../hooks/useItems';
 import { useOpenDetail } from '../../navigation/detailNavigation';
 import { setLibraryFilter } from '../../stores/libraryFilterStore';
 import { ITEM_TYPE_NAMES } from '../../utils/itemText';
