@@ -1,6 +1,7 @@
 """Cuts a readable snippet from a passage, and finds the query's words in it."""
 
 import re
+from itertools import product
 from typing import NamedTuple
 
 from carrel.search.query import Phrase, QueryWord, list_words
@@ -80,18 +81,30 @@ def find_phrase_end(phrase: Phrase, tokens: list[Token], index: int) -> int | No
     return index
 
 
+def list_candidate_spans(text: str, phrases: list[Phrase]) -> list[tuple[int, int]]:
+    """Return the spans of text between runs of ASCII words that cannot match any query word.
+
+    Tokenizing is most of a snippet's cost, and this spares it for nearly every word. Stemming
+    changes at most the last two characters of what it keeps, so a match contains the rest.
+    """
+    terms = {term for word in list_words(phrases) for term in word.token.terms}
+    stem_starts = "|".join(sorted(re.escape(term[: max(1, len(term) - 2)]) for term in terms))
+    # An apostrophe or a thousands separator is not part of a term, so it can hide a stem's start.
+    other_word = rf"(?!\S*?(?:{stem_starts}|'|,\d))(?=\S*[a-z\d])[!-~]+(?: |$)"
+    other_words = re.compile(rf"(?<!\S)(?:{other_word})+", re.ASCII | re.IGNORECASE)
+    edges = [0, *(edge for run in other_words.finditer(text) for edge in run.span()), len(text)]
+    return list(zip(edges[::2], edges[1::2], strict=True))
+
+
 def find_matches(text: str, phrases: list[Phrase]) -> list[Match]:
-    located = list(locate_tokens(text))
-    tokens = [token for _, _, token in located]
-    joined_terms = [" ".join(token.terms) for token in tokens]
     matches = []
-    for phrase_index, phrase in enumerate(phrases):
-        first = phrase[0].token
-        for index, terms in enumerate(joined_terms):
-            # The substring tests rule out most tokens much faster than find_phrase_end does.
-            is_possible = first.stem in terms or first.word in terms or first.parts
-            if is_possible and (end_index := find_phrase_end(phrase, tokens, index)):
-                matches.append(Match(located[index][0], located[end_index - 1][1], phrase_index))
+    for span_start, span_end in list_candidate_spans(text, phrases):
+        located = list(locate_tokens(text[span_start:span_end]))
+        tokens = [token for _, _, token in located]
+        for (phrase_index, phrase), index in product(enumerate(phrases), range(len(tokens))):
+            if end_index := find_phrase_end(phrase, tokens, index):
+                start, end = located[index][0], located[end_index - 1][1]
+                matches.append(Match(span_start + start, span_start + end, phrase_index))
     return sorted(matches)
 
 
