@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { pullItems } from '../tests/support/serverRecords';
 import {
   expect,
   getVisibleText,
@@ -57,9 +58,14 @@ test('V3: after a kill the note has its transcript and audio', async ({
   openApp,
   createAccount,
 }) => {
-  const page = await openApp(await createAccount());
+  const account = await createAccount();
+  const page = await openApp(account);
   await openRecorder(page);
   await recordFor(page, 10);
+  // The clock ran ahead of the writes that it started.
+  await expect
+    .poll(() => pullItems(account.api, 'voice'))
+    .toMatchObject([{ transcript: expect.stringContaining('the end of February') }]);
 
   await page.reload();
   await pressButton(page, TITLE);

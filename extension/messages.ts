@@ -42,12 +42,6 @@ export interface ExtensionPageMessages {
   importItems(data: { items: ImportedItem[] }): ImportStatus[];
 }
 
-/** Sent to the content script of one tab. */
-export interface TabMessages {
-  captureNow(): void;
-  isChatTemporary(): boolean;
-}
-
-export type Messages = ContentScriptMessages & ExtensionPageMessages & TabMessages;
+export type Messages = ContentScriptMessages & ExtensionPageMessages;
 
 export const { sendMessage, onMessage } = defineExtensionMessaging<Messages>();

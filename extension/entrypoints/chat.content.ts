@@ -1,8 +1,9 @@
 import { defineContentScript } from 'wxt/utils/define-content-script';
 
-import { onMessage, sendMessage } from '../messages';
+import { sendMessage } from '../messages';
 import { CHAT_SITE_MATCHES, findSite, SITE_READERS } from '../sites';
 import { ChatWatcher } from '../sites/chatWatcher';
+import { handleTabMessages } from '../tabMessages';
 
 /** Polling costs less than observing these pages, which change on every streamed token. */
 const CHECK_INTERVAL_MS = 750;
@@ -32,7 +33,9 @@ export default defineContentScript({
     });
 
     context.setInterval(() => void watcher.checkPage(), CHECK_INTERVAL_MS);
-    context.onInvalidated(onMessage('captureNow', () => watcher.captureNow()));
-    context.onInvalidated(onMessage('isChatTemporary', () => watcher.isChatTemporary()));
+    handleTabMessages({
+      captureNow: () => watcher.captureNow(),
+      isChatTemporary: () => watcher.isChatTemporary(),
+    });
   },
 });

@@ -33,18 +33,21 @@ export function TurnList({ itemId, assistantName, header, target }: TurnListProp
   const targetId = target?.turnId;
   const targetIndex = turns.data?.findIndex(({ id }) => id === targetId) ?? -1;
   // Turns that are prepended during a scroll displace it, so none load while one is under way.
-  const isScrollingToTarget = useRef(Boolean(targetId));
+  const [scrolledOffset, setScrolledOffset] = useState<number | null>(null);
+  const isAtTarget = scrolledOffset === passageOffset;
+  const [isStartReached, setIsStartReached] = useState(false);
   const { hasPreviousPage, fetchPreviousPage } = turns;
   const needsEarlierTurns =
     hasPreviousPage && targetIndex >= 0 && targetIndex < MIN_EARLIER_TURN_COUNT;
 
   useEffect(() => {
-    if (needsEarlierTurns) void fetchPreviousPage();
-  }, [fetchPreviousPage, needsEarlierTurns]);
+    if (needsEarlierTurns || (hasPreviousPage && isStartReached && isAtTarget)) {
+      void fetchPreviousPage({ cancelRefetch: false }).then(() => setIsStartReached(false));
+    }
+  }, [fetchPreviousPage, hasPreviousPage, isAtTarget, isStartReached, needsEarlierTurns]);
 
   const scrollToTarget = useEffectEvent(async () => {
     const turnOffset = list.current?.getLayout(Math.max(targetIndex, 0))?.y ?? 0;
-    isScrollingToTarget.current = true;
     if (!hasPreviousPage && turnOffset + passageOffset < FIRST_SCREEN_HEIGHT) {
       list.current?.scrollToOffset({ offset: 0 });
     } else {
@@ -53,11 +56,10 @@ export function TurnList({ itemId, assistantName, header, target }: TurnListProp
         viewOffset: passageOffset - PASSAGE_MARGIN,
       });
     }
-    isScrollingToTarget.current = false;
   });
 
   useEffect(() => {
-    if (isLoaded && targetId) void scrollToTarget();
+    if (isLoaded && targetId) void scrollToTarget().then(() => setScrolledOffset(passageOffset));
   }, [isLoaded, passageOffset, targetId]);
 
   if (turns.error) return <ErrorState error={turns.error} onRetry={turns.refetch} />;
@@ -81,11 +83,8 @@ export function TurnList({ itemId, assistantName, header, target }: TurnListProp
       ListHeaderComponent={hasPreviousPage ? null : header}
       initialScrollIndex={targetIndex > 0 ? targetIndex : undefined}
       onLoad={() => setIsLoaded(true)}
-      onStartReached={() =>
-        hasPreviousPage &&
-        !isScrollingToTarget.current &&
-        fetchPreviousPage({ cancelRefetch: false })
-      }
+      onStartReached={() => setIsStartReached(true)}
+      onStartReachedThreshold={1}
       onEndReached={() => turns.hasNextPage && turns.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={2}
       keyboardDismissMode="on-drag"

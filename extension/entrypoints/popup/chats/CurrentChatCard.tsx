@@ -5,7 +5,7 @@ import type { Chat } from '../../../../common/api/types';
 import { getRecordId } from '../../../../common/sync/outbox';
 import { replayItemMutations } from '../../../../common/sync/replay';
 import { formatCount } from '../../../../common/text';
-import { sendMessage } from '../../../messages';
+import { sendTabMessage } from '../../../tabMessages';
 import type { ConversationAddress } from '../../../sites';
 import type { Library } from '../../../storage/library';
 import type { OpenTab } from '../../../tabs/openTabs';
@@ -60,13 +60,13 @@ export function CurrentChatCard({
   tab,
   conversation,
 }: CurrentChatCardProps): ReactElement {
-  const capture = useMutation({ mutationFn: () => sendMessage('captureNow', undefined, tab.id) });
+  const capture = useMutation({ mutationFn: () => sendTabMessage(tab.id, 'captureNow') });
   const setChatContext = useCommand('setChatContext');
   const chat = findChat(library, conversation);
   // The id of a temporary chat is never stored, so only the tab's content script knows of it.
   const { data: isTemporary = false } = useQuery({
     queryKey: ['isChatTemporary', tab.id, conversation.chatId],
-    queryFn: () => sendMessage('isChatTemporary', undefined, tab.id),
+    queryFn: () => sendTabMessage(tab.id, 'isChatTemporary'),
     enabled: !chat,
     refetchInterval: TEMPORARY_CHECK_INTERVAL_MS,
   });
