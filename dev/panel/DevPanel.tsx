@@ -140,7 +140,7 @@ function PanelContent({ services, onRelaunch }: DevPanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  demoShortcut: { position: 'absolute', top: 56, alignSelf: 'center' },
+  demoShortcut: { position: 'absolute', top: 56, left: 0, right: 0, alignItems: 'center' },
   handle: {
     position: 'absolute',
     top: '60%',

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { buildChatGptConversation, PRICING_CHAT } from '../../tests/fixtures/conversations';
 import { BOOKMARKS_HTML, createChatGptExport, createFile } from '../../tests/fixtures/files';
 import { pushContents, pushContext } from '../../tests/support/serverRecords';
@@ -8,6 +10,7 @@ import { captureAllSizes, captureState } from '../support/gallery';
 import { setServerReachable } from '../support/tabs';
 
 const DESKTOP = { width: 1180, height: 820 };
+const PHONE = { width: 390, height: 844 };
 
 const SKIPPED_RECORDS = [
   { title: 'A very long title about enterprise pricing and procurement '.repeat(3) },
@@ -16,19 +19,25 @@ const SKIPPED_RECORDS = [
   { id: 'empty', title: 'New chat', mapping: {} },
 ];
 
+/** The page opens in a desktop browser, or in Safari on a phone. */
+async function captureImportState(page: Page, state: string) {
+  for (const viewport of [PHONE, DESKTOP]) {
+    await page.setViewportSize(viewport);
+    await captureState(page, 'import', state);
+  }
+}
+
 test('import: before a file is chosen', async ({ extension, launchExtension }) => {
   const unpaired = await openImportPage(await launchExtension(null));
-  await unpaired.setViewportSize(DESKTOP);
   await unpaired.getByText('Connect this browser first').waitFor();
-  await captureState(unpaired, 'import', 'unpaired');
+  await captureImportState(unpaired, 'unpaired');
 
   const page = await openImportPage(extension);
   await page.getByText('Claude', { exact: true }).click();
   await captureAllSizes(page, 'import', 'empty');
 
-  await page.setViewportSize(DESKTOP);
   await page.locator('main').dispatchEvent('dragover');
-  await captureState(page, 'import', 'dragging');
+  await captureImportState(page, 'dragging');
   await page.locator('main').dispatchEvent('dragleave');
 
   const manifest = {
@@ -36,12 +45,12 @@ test('import: before a file is chosen', async ({ extension, launchExtension }) =
   };
   await chooseFile(page, createFile(manifest, 'manifest-2026-12-01.json'));
   await page.getByRole('alert').waitFor();
-  await captureState(page, 'import', 'error');
+  await captureImportState(page, 'error');
 
   await extension.context.route('**/sync/pull*', () => undefined);
   await chooseFile(page, createChatGptExport(3));
   await page.getByText('Reading the file').waitFor();
-  await captureState(page, 'import', 'loading');
+  await captureImportState(page, 'loading');
 });
 
 test('import: a large export on the free plan', async ({ account, extension }) => {
@@ -54,29 +63,27 @@ test('import: a large export on the free plan', async ({ account, extension }) =
   await page.getByLabel('Context').selectOption('Northwind');
   await captureAllSizes(page, 'import', 'over-limit');
 
-  await page.setViewportSize(DESKTOP);
   const releasePushes = await holdLaterPushes(extension);
   await startImport(page);
   await page.getByText('100 of 200').waitFor();
-  await captureState(page, 'import', 'progress');
+  await captureImportState(page, 'progress');
 
   releasePushes();
   await page.getByText('Import finished').waitFor();
   await page.getByText('Could not be read as a chat').click();
-  await captureState(page, 'import', 'finished');
+  await captureImportState(page, 'finished');
 });
 
 test('import: review, interruptions and a second run', async ({ account, extension }) => {
   const bookmarks = createFile(BOOKMARKS_HTML, 'bookmarks.html');
   const page = await openImportPage(extension, bookmarks);
-  await page.setViewportSize(DESKTOP);
   await page.getByText('Ready to import').waitFor();
-  await captureState(page, 'import', 'filled');
+  await captureImportState(page, 'filled');
 
   await setServerReachable(extension, false);
   await startImport(page);
   await page.getByText('Import interrupted').waitFor();
-  await captureState(page, 'import', 'offline');
+  await captureImportState(page, 'offline');
 
   await setServerReachable(extension, true);
   await pressButton(page, 'Continue');
@@ -84,7 +91,7 @@ test('import: review, interruptions and a second run', async ({ account, extensi
   await pressButton(page, 'Import another file');
   await chooseFile(page, bookmarks);
   await page.getByText('Nothing to import').waitFor();
-  await captureState(page, 'import', 'unchanged');
+  await captureImportState(page, 'unchanged');
 
   await pushContents(account.api, [
     { kind: 'updateAccount', changes: { chatFullTextSync: false } },
@@ -95,7 +102,7 @@ test('import: review, interruptions and a second run', async ({ account, extensi
     createFile([buildChatGptConversation(PRICING_CHAT)], 'conversations.json'),
   );
   await page.getByText('Ready to import').waitFor();
-  await captureState(page, 'import', 'titles-only');
+  await captureImportState(page, 'titles-only');
 
   await extension.context.route(
     '**/sync/pull*',
@@ -107,5 +114,5 @@ test('import: review, interruptions and a second run', async ({ account, extensi
   );
   await startImport(page);
   await page.getByText('Import cancelled').waitFor();
-  await captureState(page, 'import', 'cancelled');
+  await captureImportState(page, 'cancelled');
 });
