@@ -12,5 +12,4 @@ module.exports = {
   userInterfaceStyle: exp.userInterfaceStyle,
   extra: exp.extra,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/icon.png' },
 };
