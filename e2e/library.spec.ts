@@ -236,3 +236,23 @@ test('a chat opened at a passage scrolls back to its first message', async ({
     await expect(getVisibleText(page, 'Message number 0.')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100], timeout: 60_000 });
 });
+
+test('the Library loads no more pages while an item covers it', async ({
+  openApp,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  await pushItems(
+    account.api,
+    Array.from({ length: 150 }, () => buildNote({ title: 'Row' })),
+  );
+  const page = await openApp(account);
+
+  await openItem(page, 'Row');
+  await page.getByLabel('Note', { exact: true }).fill('An edit');
+  await expect
+    .poll(async () => (await pullItems(account.api, 'note')).at(-1)?.body)
+    .toBe('An edit');
+
+  expect(await page.getByText('Row', { exact: true }).count()).toBeLessThan(60);
+});

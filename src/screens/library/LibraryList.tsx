@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Context } from '../../../common/api/types';
+import { PagedList } from '../../components/PagedList';
 import { SectionHeading } from '../../components/SectionHeading';
 import type { ItemSummary } from '../../database/types';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -60,7 +61,7 @@ export function LibraryList({
   }
 
   return (
-    <FlashList
+    <PagedList
       ref={list}
       data={rows}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Button } from '../../components/Button';
 import { ContextChip } from '../../components/ContextChip';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { ListSkeleton } from '../../components/ListSkeleton';
+import { PagedList } from '../../components/PagedList';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TabScreen } from '../../components/TabScreen';
@@ -95,7 +95,7 @@ export function SearchScreen(): ReactElement {
           {renderWithoutResults()}
         </ScrollView>
       ) : (
-        <FlashList
+        <PagedList
           key={`${query}/${type}/${contextId}`}
           data={rows}
           keyExtractor={({ item }) => item.id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { addDays, differenceInDays } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { ItemCard } from '../../components/ItemCard';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { MenuSheet } from '../../components/MenuSheet';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { PagedList } from '../../components/PagedList';
 import { Text } from '../../components/Text';
 import type { ItemSummary } from '../../database/types';
 import { useContexts } from '../../hooks/useContexts';
@@ -77,7 +77,7 @@ export function TrashScreen(): ReactElement {
         />
       )}
       {hasItems && (
-        <FlashList
+        <PagedList
           data={trash.data}
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => (
