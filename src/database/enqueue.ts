@@ -23,14 +23,17 @@ function isRefused(entry: LoadedEntry): boolean {
 }
 
 /** Refused entries, and those that wait behind them, would keep the purge from being sent. */
-function planPurge(entries: LoadedEntry[], mutation: Mutation): OutboxEdit {
+function planPurge(
+  entries: LoadedEntry[],
+  mutation: Extract<Mutation, { kind: 'purgeItem' }>,
+): OutboxEdit {
   const isNeverStored = entries.some(
     (entry) => entry.kind === 'createItem' && entry.state !== 'sent',
   );
-  return {
-    removedEntries: isNeverStored ? entries : entries.filter(isRefused),
-    mutations: [mutation],
-  };
+  const removedEntries = isNeverStored ? entries : entries.filter(isRefused);
+  // Without the removed entries, the server's content differs from what this device saw.
+  const seenContent = removedEntries.length > 0 ? undefined : mutation.seenContent;
+  return { removedEntries, mutations: [{ ...mutation, seenContent }] };
 }
 
 /** Replaces an invalid create, and all that waits behind it, with a create of the edited item. */

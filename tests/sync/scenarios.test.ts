@@ -141,3 +141,21 @@ test('a write reaches a listening device with no further call', async ({
 
   await expect.poll(clientB.loadNotes, { timeout: 30_000 }).toMatchObject([{ body: 'live' }]);
 });
+
+test('a purge queued offline does not destroy a tab that another device added', async ({
+  clientA,
+  clientB,
+}) => {
+  const itemId = await clientA.createTabSession({
+    title: 'Research',
+    links: [{ url: 'https://a.example/' }],
+  });
+  await syncInOrder(clientA, clientB);
+  await clientB.addTabs(itemId, [{ url: 'https://b.example/' }]);
+  await clientB.sync();
+
+  await clientA.purgeItems([itemId]);
+  await clientA.sync();
+
+  expect(await clientA.loadItems()).toMatchObject([{ tabs: [{}, { url: 'https://b.example/' }] }]);
+});

@@ -75,10 +75,29 @@ def restore_item(db_session: Session, *, user: User, mutation: RestoreItem) -> O
     return Outcome(MutationStatus.APPLIED, item.id)
 
 
+def list_user_content(item: Item) -> list[str]:
+    """Return what users wrote in item. listUserContent in the app returns the same."""
+    match item:
+        case Note():
+            return [item.body]
+        case VoiceNote():
+            return [item.transcript]
+        case Bookmark():
+            return [item.description or ""]
+        case TabSession():
+            return [item.note, *(tab["url"] for tab in item.tabs)]
+        case _:
+            return []
+
+
 def purge_item(db_session: Session, *, user: User, mutation: PurgeItem) -> Outcome:
     item = db_session.get(Item, (user.id, mutation.item_id))
     # A live item was restored or edited on another device after this one saw it in Trash.
     if item is None or item.deleted_at is None:
+        return Outcome(MutationStatus.IGNORED, mutation.item_id)
+    # What another device added, and this one has not seen, stays in Trash.
+    seen_content = mutation.seen_content
+    if seen_content is not None and set(list_user_content(item)) - {"", *seen_content}:
         return Outcome(MutationStatus.IGNORED, mutation.item_id)
     purge_items(db_session, user=user, items=[item])
     return Outcome(MutationStatus.APPLIED, mutation.item_id)

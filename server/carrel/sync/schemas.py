@@ -87,6 +87,10 @@ class RestoreItem(ItemMutation):
 
 class PurgeItem(ItemMutation):
     kind: Literal["purgeItem"]
+    seen_content: list[CleanText] | None = Field(
+        default=None,
+        description="The item's editable text and tab URLs, as the purging device last saw them",
+    )
 
 
 class AddTabs(ItemMutation):

@@ -130,3 +130,21 @@ def test_retried_edit_does_not_bring_purged_text_back(client):
     push(client, edit)
 
     assert library.pull_items(client) == []
+
+
+def test_purge_leaves_an_item_with_unseen_text_in_trash(client):
+    note = library.create_note(client, body="written on another device")
+    library.delete_item(client, note)
+
+    result = push(client, build_mutation("purgeItem", item_id=note["id"], seen_content=["old"]))
+
+    assert (result["status"], result["record"]["body"]) == ("ignored", note["body"])
+
+
+def test_purge_removes_an_item_whose_text_was_seen(client):
+    note = library.create_note(client, body="old")
+    library.delete_item(client, note)
+
+    result = push(client, build_mutation("purgeItem", item_id=note["id"], seen_content=["old"]))
+
+    assert (result["status"], result["record"]) == ("applied", None)

@@ -1,6 +1,7 @@
 import { TRASH_RETENTION_DAYS } from '../../../common/limits';
 import { getItem, getItemSummaries, selectItemIds } from '../itemQueries';
 import { removeItems } from '../itemStorage';
+import type { StoredItem } from '../types';
 import { mutateItem, type Writer } from './writer';
 
 const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
@@ -20,10 +21,30 @@ export async function restoreItems(writer: Writer, itemIds: string[]): Promise<v
   }
 }
 
+/** What users wrote in item. The server purges it only if it holds nothing else. */
+function listUserContent(item: StoredItem): string[] {
+  switch (item.type) {
+    case 'note':
+      return [item.body];
+    case 'voice':
+      return [item.transcript];
+    case 'bookmark':
+      return [item.description ?? ''];
+    case 'session':
+      return [item.note, ...item.tabs.map((tab) => tab.url)];
+    case 'chat':
+      return [];
+  }
+}
+
 /** Deletes the items for good, in Trash or not, with their unsynced changes. */
 export async function purgeItems(writer: Writer, itemIds: string[]): Promise<void> {
   await deleteItems(writer, itemIds);
-  for (const itemId of itemIds) await mutateItem(writer, { kind: 'purgeItem', itemId });
+  for (const itemId of itemIds) {
+    const item = await getItem(writer.transaction, itemId);
+    const seenContent = item ? listUserContent(item) : undefined;
+    await mutateItem(writer, { kind: 'purgeItem', itemId, seenContent });
+  }
 }
 
 export async function emptyTrash(writer: Writer): Promise<void> {
